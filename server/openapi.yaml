@@ -1,0 +1,918 @@
+openapi: 3.0.3
+info:
+  title: Pennant API
+  version: 1.0.0
+paths:
+  /api/v1/devices:
+    post:
+      operationId: registerDevice
+      description: Registers a push token. A known token's registration is replaced.
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceCredentials'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: {}
+          description: The messages for each invalid field.
+        '429':
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: {}
+          description: The rate limit is exceeded. See `Retry-After`.
+  /api/v1/devices/me:
+    patch:
+      operationId: updateDevice
+      description: Changes the given fields of the caller's registration.
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDeviceRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: {}
+          description: The messages for each invalid field.
+        '401':
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: {}
+          description: The credential has expired or has been revoked.
+        '429':
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: {}
+          description: The rate limit is exceeded. See `Retry-After`.
+    delete:
+      operationId: deleteDevice
+      description: Deletes the caller's registration and revokes its credentials.
+      tags:
+      - devices
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        '401':
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: {}
+          description: The credential has expired or has been revoked.
+        '429':
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: {}
+          description: The rate limit is exceeded. See `Retry-After`.
+  /api/v1/devices/refresh:
+    post:
+      operationId: refreshDeviceCredentials
+      description: Exchanges a refresh token for a new access token.
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceRefreshRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceRefresh'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: {}
+          description: The messages for each invalid field.
+        '401':
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: {}
+          description: The credential has expired or has been revoked.
+        '429':
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: {}
+          description: The rate limit is exceeded. See `Retry-After`.
+  /api/v1/live:
+    get:
+      operationId: getLive
+      description: The matches in progress. A WebSocket at this path sends the same
+        document on each change.
+      tags:
+      - live
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Live'
+          description: ''
+  /api/v1/matches/{id}:
+    get:
+      operationId: getMatch
+      description: One match with its timeline, stats and lineups.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: integer
+        required: true
+      tags:
+      - matches
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MatchDetail'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/v1/teams/{id}/squad:
+    get:
+      operationId: getSquad
+      description: The team's current players, by shirt number, with their tournament
+        totals.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: integer
+        required: true
+      tags:
+      - teams
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Player'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/v1/tournament:
+    get:
+      operationId: getTournament
+      description: Teams, matches and standings as one consistent snapshot.
+      tags:
+      - tournament
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tournament'
+          description: ''
+components:
+  schemas:
+    AlertScope:
+      enum:
+      - MY_TEAM
+      - ALL
+      type: string
+    Device:
+      type: object
+      properties:
+        platform:
+          $ref: '#/components/schemas/DevicePlatform'
+        teamId:
+          type: integer
+        scope:
+          $ref: '#/components/schemas/AlertScope'
+        notifyKickoff:
+          type: boolean
+        notifyGoals:
+          type: boolean
+        notifyVar:
+          type: boolean
+        spoilerDelaySeconds:
+          allOf:
+          - $ref: '#/components/schemas/SpoilerDelaySeconds'
+          default: 0
+      required:
+      - notifyGoals
+      - notifyKickoff
+      - notifyVar
+      - platform
+      - scope
+      - teamId
+    DeviceCredentials:
+      type: object
+      properties:
+        access:
+          type: string
+        refresh:
+          type: string
+      required:
+      - access
+      - refresh
+    DevicePlatform:
+      enum:
+      - IOS
+      - ANDROID
+      type: string
+    DeviceRefresh:
+      type: object
+      properties:
+        refresh:
+          type: string
+        access:
+          type: string
+          readOnly: true
+      required:
+      - access
+      - refresh
+    DeviceRefreshRequest:
+      type: object
+      properties:
+        refresh:
+          type: string
+          minLength: 1
+      required:
+      - refresh
+    DeviceRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 1024
+          pattern: ^[!-~]+$
+        platform:
+          $ref: '#/components/schemas/DevicePlatform'
+        teamId:
+          type: integer
+        scope:
+          $ref: '#/components/schemas/AlertScope'
+        notifyKickoff:
+          type: boolean
+        notifyGoals:
+          type: boolean
+        notifyVar:
+          type: boolean
+        spoilerDelaySeconds:
+          allOf:
+          - $ref: '#/components/schemas/SpoilerDelaySeconds'
+          default: 0
+      required:
+      - notifyGoals
+      - notifyKickoff
+      - notifyVar
+      - platform
+      - scope
+      - teamId
+      - token
+    Error:
+      type: object
+      properties:
+        detail:
+          type: string
+      required:
+      - detail
+    EventType:
+      enum:
+      - GOAL
+      - OWN_GOAL
+      - PENALTY_GOAL
+      - YELLOW
+      - RED
+      - SUB
+      - VAR_DISALLOWED
+      - SHOOTOUT_GOAL
+      - SHOOTOUT_MISS
+      type: string
+    Live:
+      type: object
+      properties:
+        version:
+          type: integer
+          description: The current version of the tournament snapshot.
+        sourceStaleSince:
+          type: string
+          format: date-time
+          nullable: true
+          description: The time of the last successful poll, once the next one is
+            overdue.
+        matches:
+          type: array
+          items:
+            $ref: '#/components/schemas/Match'
+      required:
+      - matches
+      - sourceStaleSince
+      - version
+    Match:
+      type: object
+      properties:
+        id:
+          type: integer
+        stage:
+          $ref: '#/components/schemas/Stage'
+        group:
+          type: string
+          nullable: true
+        kickoffUtc:
+          type: string
+          format: date-time
+        venue:
+          type: string
+        city:
+          type: string
+        homeTeamId:
+          type: integer
+          nullable: true
+        awayTeamId:
+          type: integer
+          nullable: true
+        homeSlot:
+          type: string
+          nullable: true
+        awaySlot:
+          type: string
+          nullable: true
+        homePlaceholder:
+          type: string
+          nullable: true
+        awayPlaceholder:
+          type: string
+          nullable: true
+        status:
+          $ref: '#/components/schemas/MatchStatus'
+        elapsed:
+          type: integer
+          nullable: true
+        extra:
+          type: integer
+          nullable: true
+        homeGoals:
+          type: integer
+          nullable: true
+        awayGoals:
+          type: integer
+          nullable: true
+        homePens:
+          type: integer
+          nullable: true
+        awayPens:
+          type: integer
+          nullable: true
+        winnerTeamId:
+          type: integer
+          nullable: true
+        homeRedCards:
+          type: integer
+        awayRedCards:
+          type: integer
+        revision:
+          type: integer
+          description: Rises with any change to the match, its events, its stats or
+            its lineups.
+      required:
+      - awayGoals
+      - awayPens
+      - awayPlaceholder
+      - awayRedCards
+      - awaySlot
+      - awayTeamId
+      - city
+      - elapsed
+      - extra
+      - group
+      - homeGoals
+      - homePens
+      - homePlaceholder
+      - homeRedCards
+      - homeSlot
+      - homeTeamId
+      - id
+      - kickoffUtc
+      - revision
+      - stage
+      - status
+      - venue
+      - winnerTeamId
+    MatchDetail:
+      type: object
+      properties:
+        match:
+          $ref: '#/components/schemas/Match'
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchEvent'
+        stats:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchStats'
+        lineups:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchLineup'
+      required:
+      - events
+      - lineups
+      - match
+      - stats
+    MatchEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          description: Unique within the match.
+        matchId:
+          type: integer
+        period:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/Period'
+          - $ref: '#/components/schemas/Null'
+        minute:
+          type: integer
+        extra:
+          type: integer
+          nullable: true
+        type:
+          $ref: '#/components/schemas/EventType'
+        teamId:
+          type: integer
+          description: For OWN_GOAL, the team that is credited with the goal.
+        playerId:
+          type: integer
+          nullable: true
+        playerName:
+          type: string
+          description: Empty if unknown.
+        playerShortName:
+          type: string
+        assistPlayerId:
+          type: integer
+          nullable: true
+        assistName:
+          type: string
+          nullable: true
+        playerOffId:
+          type: integer
+          nullable: true
+        playerOffName:
+          type: string
+          nullable: true
+        secondYellow:
+          type: boolean
+        kickNumber:
+          type: integer
+          nullable: true
+        isCancelled:
+          type: boolean
+        goalEventId:
+          type: string
+          nullable: true
+        homeGoals:
+          type: integer
+          nullable: true
+        awayGoals:
+          type: integer
+          nullable: true
+      required:
+      - assistName
+      - assistPlayerId
+      - awayGoals
+      - extra
+      - goalEventId
+      - homeGoals
+      - id
+      - isCancelled
+      - kickNumber
+      - matchId
+      - minute
+      - period
+      - playerId
+      - playerName
+      - playerOffId
+      - playerOffName
+      - playerShortName
+      - secondYellow
+      - teamId
+      - type
+    MatchLineup:
+      type: object
+      properties:
+        matchId:
+          type: integer
+        teamId:
+          type: integer
+        formation:
+          type: string
+        captainPlayerId:
+          type: integer
+          nullable: true
+        starterPlayerIds:
+          type: array
+          items:
+            type: integer
+        benchPlayerIds:
+          type: array
+          items:
+            type: integer
+        publishedAt:
+          type: string
+          format: date-time
+      required:
+      - benchPlayerIds
+      - captainPlayerId
+      - formation
+      - matchId
+      - publishedAt
+      - starterPlayerIds
+      - teamId
+    MatchStats:
+      type: object
+      properties:
+        matchId:
+          type: integer
+        teamId:
+          type: integer
+        possession:
+          type: integer
+        shots:
+          type: integer
+        shotsOnTarget:
+          type: integer
+        corners:
+          type: integer
+        fouls:
+          type: integer
+      required:
+      - corners
+      - fouls
+      - matchId
+      - possession
+      - shots
+      - shotsOnTarget
+      - teamId
+    MatchStatus:
+      enum:
+      - SCHEDULED
+      - LIVE_1H
+      - HT
+      - LIVE_2H
+      - ET
+      - PEN
+      - FT
+      - POSTPONED
+      - SUSPENDED
+      type: string
+    'Null':
+      enum:
+      - null
+    PatchedDeviceRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 1024
+          pattern: ^[!-~]+$
+        platform:
+          $ref: '#/components/schemas/DevicePlatform'
+        teamId:
+          type: integer
+        scope:
+          $ref: '#/components/schemas/AlertScope'
+        notifyKickoff:
+          type: boolean
+        notifyGoals:
+          type: boolean
+        notifyVar:
+          type: boolean
+        spoilerDelaySeconds:
+          allOf:
+          - $ref: '#/components/schemas/SpoilerDelaySeconds'
+          default: 0
+    Period:
+      enum:
+      - 1H
+      - HT
+      - 2H
+      - ET_BREAK
+      - ET1
+      - ET_HT
+      - ET2
+      - PEN
+      - POST_MATCH
+      type: string
+    Player:
+      type: object
+      properties:
+        id:
+          type: integer
+        teamId:
+          type: integer
+        name:
+          type: string
+        shortName:
+          type: string
+        number:
+          type: integer
+          nullable: true
+        position:
+          $ref: '#/components/schemas/Position'
+        age:
+          type: integer
+        club:
+          type: string
+        photoUrl:
+          type: string
+          nullable: true
+          description: A path on this server.
+        appearances:
+          type: integer
+        goals:
+          type: integer
+        assists:
+          type: integer
+        rating:
+          type: number
+          format: double
+          nullable: true
+        yellow:
+          type: integer
+        red:
+          type: integer
+        goalEvents:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlayerGoal'
+      required:
+      - age
+      - appearances
+      - assists
+      - club
+      - goalEvents
+      - goals
+      - id
+      - name
+      - number
+      - photoUrl
+      - position
+      - rating
+      - red
+      - shortName
+      - teamId
+      - yellow
+    PlayerGoal:
+      type: object
+      properties:
+        matchId:
+          type: integer
+        minute:
+          type: integer
+        extra:
+          type: integer
+          nullable: true
+        type:
+          $ref: '#/components/schemas/EventType'
+      required:
+      - extra
+      - matchId
+      - minute
+      - type
+    Position:
+      enum:
+      - GK
+      - DF
+      - MF
+      - FW
+      type: string
+    ProjectedPairing:
+      type: object
+      properties:
+        matchId:
+          type: integer
+        homeTeamId:
+          type: integer
+        awayTeamId:
+          type: integer
+      required:
+      - awayTeamId
+      - homeTeamId
+      - matchId
+    Qualification:
+      enum:
+      - UNDECIDED
+      - THROUGH
+      - OUT
+      type: string
+    SpoilerDelaySeconds:
+      enum:
+      - 0
+      - 30
+      - 60
+      - 120
+      type: integer
+    Stage:
+      enum:
+      - GROUP
+      - R32
+      - R16
+      - QF
+      - SF
+      - THIRD
+      - FINAL
+      type: string
+    Standing:
+      type: object
+      properties:
+        group:
+          type: string
+        teamId:
+          type: integer
+        rank:
+          type: integer
+          description: 'Row order: points, goal difference, goals for, the provider''s
+            rank.'
+        officialRank:
+          type: integer
+          description: Order under the official rules, head-to-head first.
+        thirdPlaceRank:
+          type: integer
+          nullable: true
+          description: 1 to 12 for the team whose officialRank is 3.
+        played:
+          type: integer
+        won:
+          type: integer
+        drawn:
+          type: integer
+        lost:
+          type: integer
+        gf:
+          type: integer
+        ga:
+          type: integer
+        points:
+          type: integer
+        isLive:
+          type: boolean
+      required:
+      - drawn
+      - ga
+      - gf
+      - group
+      - isLive
+      - lost
+      - officialRank
+      - played
+      - points
+      - rank
+      - teamId
+      - thirdPlaceRank
+      - won
+    Team:
+      type: object
+      properties:
+        id:
+          type: integer
+        name:
+          type: string
+        code:
+          type: string
+        flagCode:
+          type: string
+        flagUrl:
+          type: string
+          nullable: true
+        primaryColor:
+          type: string
+        secondaryColor:
+          type: string
+        group:
+          type: string
+        eliminated:
+          type: boolean
+        qualification:
+          $ref: '#/components/schemas/Qualification'
+        aliases:
+          type: array
+          items:
+            type: string
+        worldRanking:
+          type: integer
+      required:
+      - aliases
+      - code
+      - eliminated
+      - flagCode
+      - flagUrl
+      - group
+      - id
+      - name
+      - primaryColor
+      - qualification
+      - secondaryColor
+      - worldRanking
+    Tournament:
+      type: object
+      properties:
+        version:
+          type: integer
+          description: Rises with a score, status, pairing, schedule or squad, not
+            with the clock.
+        teams:
+          type: array
+          items:
+            $ref: '#/components/schemas/Team'
+        matches:
+          type: array
+          items:
+            $ref: '#/components/schemas/Match'
+        standings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Standing'
+        projectedPairings:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProjectedPairing'
+          description: The round of 32 as it stands during the group stage, live scores
+            included.
+      required:
+      - matches
+      - projectedPairings
+      - standings
+      - teams
+      - version
+  securitySchemes:
+    jwtAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT

@@ -1,0 +1,33 @@
+from rest_framework import serializers
+
+from tournament.models import EventType, Position
+from tournament.rules.player_totals import PlayerEvent
+from tournament.selectors.squad import SquadMember
+
+
+class PlayerGoalSerializer(serializers.Serializer[PlayerEvent]):
+    matchId = serializers.IntegerField(source="match_id")
+    minute = serializers.IntegerField()
+    extra = serializers.IntegerField(allow_null=True)
+    type = serializers.ChoiceField(EventType.choices)
+
+
+class PlayerSerializer(serializers.Serializer[SquadMember]):
+    id = serializers.IntegerField(source="player.id")
+    teamId = serializers.IntegerField(source="player.team_id")
+    name = serializers.CharField(source="player.name")
+    shortName = serializers.CharField(source="player.short_name")
+    number = serializers.IntegerField(source="player.number", allow_null=True)
+    position = serializers.ChoiceField(Position.choices, source="player.position")
+    age = serializers.IntegerField()
+    club = serializers.CharField(source="player.club", allow_blank=True)
+    photoUrl = serializers.CharField(
+        source="photo_url", allow_null=True, help_text="A path on this server."
+    )
+    appearances = serializers.IntegerField(source="totals.appearances")
+    goals = serializers.IntegerField(source="totals.goals")
+    assists = serializers.IntegerField(source="totals.assists")
+    rating = serializers.FloatField(source="player.rating", allow_null=True)
+    yellow = serializers.IntegerField(source="totals.yellow")
+    red = serializers.IntegerField(source="totals.red")
+    goalEvents = PlayerGoalSerializer(source="totals.goal_events", many=True)
