@@ -186,6 +186,29 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /api/v1/news:
+    get:
+      operationId: getNews
+      summary: Stories of the last 14 days, the nation's first
+      parameters:
+      - in: query
+        name: teamId
+        schema:
+          type: integer
+        description: The nation whose stories come first.
+      tags:
+      - news
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/News'
+          description: ''
+        '400':
+          description: teamId is not a team
   /api/v1/teams/{id}/squad:
     get:
       operationId: getSquad
@@ -630,6 +653,47 @@ components:
       - POSTPONED
       - SUSPENDED
       type: string
+    News:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewsItem'
+        allFeedsFailed:
+          type: boolean
+      required:
+      - allFeedsFailed
+      - items
+    NewsItem:
+      type: object
+      properties:
+        id:
+          type: string
+        outlet:
+          type: string
+        title:
+          type: string
+        url:
+          type: string
+        imageUrl:
+          type: string
+          nullable: true
+        publishedAt:
+          type: string
+          format: date-time
+        teamTags:
+          type: array
+          items:
+            type: integer
+      required:
+      - id
+      - imageUrl
+      - outlet
+      - publishedAt
+      - teamTags
+      - title
+      - url
     'Null':
       enum:
       - null

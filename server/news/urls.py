@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from news.views import NewsView
+
+urlpatterns = [path("news", NewsView.as_view())]

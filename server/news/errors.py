@@ -1,0 +1,2 @@
+class FeedError(Exception):
+    """The feed could not be downloaded or is not RSS or Atom."""
