@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from live.views import LiveView
+
+urlpatterns = [path("live", LiveView.as_view())]
