@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from alerts.views import CurrentDeviceView, DeviceRefreshView, DeviceRegistrationView
+
+urlpatterns = [
+    path("devices", DeviceRegistrationView.as_view()),
+    path("devices/me", CurrentDeviceView.as_view()),
+    path("devices/refresh", DeviceRefreshView.as_view()),
+]

@@ -23,7 +23,7 @@ SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
 SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True
 CSRF_COOKIE_SECURE = True
-DATA_UPLOAD_MAX_MEMORY_SIZE = 16 * 1024
+MAX_REQUEST_BODY_BYTES = 16 * 1024
 
 # Application
 
@@ -111,7 +111,7 @@ vars().update(env.email_url("EMAIL_URL", default="consolemail://"))
 REST_FRAMEWORK = {
     # Reads are public. The device views declare their own authentication and permission.
     "DEFAULT_AUTHENTICATION_CLASSES": [],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["config.parsers.DepthLimitedJSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "COERCE_DECIMAL_TO_STRING": False,
@@ -133,7 +133,10 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
+        "AlertScope": "alerts.models.AlertScope",
+        "DevicePlatform": "alerts.models.DevicePlatform",
         "EventType": "tournament.models.EventType",
+        "HealthStatus": "health.checks.HealthStatus",
         "MatchStatus": "tournament.models.MatchStatus",
         "Period": "tournament.models.Period",
         "Position": "tournament.models.Position",
