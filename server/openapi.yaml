@@ -254,6 +254,28 @@ paths:
               schema:
                 $ref: '#/components/schemas/Tournament'
           description: ''
+  /healthz:
+    get:
+      operationId: getHealth
+      description: The state of the database, Redis, the match source and the alert
+        outbox.
+      tags:
+      - healthz
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
 components:
   schemas:
     AlertScope:
@@ -372,6 +394,42 @@ components:
       - VAR_DISALLOWED
       - SHOOTOUT_GOAL
       - SHOOTOUT_MISS
+      type: string
+    Health:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/HealthStatus'
+        isDatabaseUp:
+          type: boolean
+        isRedisUp:
+          type: boolean
+        isSourceStale:
+          type: boolean
+        lastPollAgeSeconds:
+          type: integer
+          nullable: true
+        outboxBacklog:
+          type: integer
+          nullable: true
+        disabledJobs:
+          type: array
+          items:
+            type: string
+          description: Jobs that are off because their URL setting is empty.
+      required:
+      - disabledJobs
+      - isDatabaseUp
+      - isRedisUp
+      - isSourceStale
+      - lastPollAgeSeconds
+      - outboxBacklog
+      - status
+    HealthStatus:
+      enum:
+      - OK
+      - DEGRADED
+      - DOWN
       type: string
     Live:
       type: object

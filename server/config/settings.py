@@ -190,7 +190,9 @@ LOGGING = {
     "loggers": {
         # Django's default handler mails ADMINS for every failed request.
         "django": {"handlers": [], "propagate": True},
-        "uvicorn": {"handlers": [], "propagate": True},
+        # A line per request or socket costs more than a cached response; the proxy logs those.
+        "uvicorn": {"handlers": [], "propagate": True, "level": "WARNING"},
+        "uvicorn.access": {"handlers": [], "propagate": False},
         # At INFO these write a line for every poll, and httpx includes the URL.
         "celery": {"level": "WARNING"},
         "httpx": {"level": "WARNING"},

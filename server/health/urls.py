@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from health.views import HealthView
+
+urlpatterns = [path("healthz", HealthView.as_view())]

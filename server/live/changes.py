@@ -14,14 +14,18 @@ def get_channel_name() -> str:
     return f"{settings.REDIS_KEY_PREFIX}changes"
 
 
+def connect_to_redis() -> redis.Redis:
+    return redis.Redis.from_url(
+        settings.REDIS_URL,
+        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+        socket_timeout=REDIS_TIMEOUT_SECONDS,
+    )
+
+
 def publish_change() -> None:
     """Call after the commit. A lost message delays readers only until their cache expires."""
     try:
-        with redis.Redis.from_url(
-            settings.REDIS_URL,
-            socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
-            socket_timeout=REDIS_TIMEOUT_SECONDS,
-        ) as client:
+        with connect_to_redis() as client:
             client.publish(get_channel_name(), "")
     except redis.RedisError as error:
         logger.warning("Publishing to channel %s failed: %s", get_channel_name(), error)

@@ -1,0 +1,57 @@
+"""The current live document of this process, shared by all of its sockets."""
+
+import asyncio
+import logging
+from contextlib import suppress
+
+from channels.db import database_sync_to_async
+from rest_framework.renderers import JSONRenderer
+
+from live.selectors import get_live
+from live.serializers import LiveSerializer
+
+logger = logging.getLogger(__name__)
+
+# No message announces that the source went stale, and Redis can lose one.
+RECHECK_INTERVAL_SECONDS = 5
+
+
+class LiveFeed:
+    def __init__(self) -> None:
+        self._document = ""
+        self._document_changed = asyncio.Event()
+        self._refresh_requested = asyncio.Event()
+
+    def request_refresh(self) -> None:
+        self._refresh_requested.set()
+
+    async def wait_for_document(self, previous: str) -> str:
+        """Return the newest document once it differs from `previous`.
+
+        A slow reader skips documents instead of queueing them, so it needs no buffer.
+        """
+        while self._document == previous:
+            await self._document_changed.wait()
+        return self._document
+
+    async def refresh_forever(self) -> None:
+        while True:
+            self._refresh_requested.clear()
+            try:
+                await self._refresh_document()
+            except Exception:
+                logger.exception("Rendering the live document failed; sockets keep the last one")
+            with suppress(TimeoutError):
+                await asyncio.wait_for(self._refresh_requested.wait(), RECHECK_INTERVAL_SECONDS)
+
+    async def _refresh_document(self) -> None:
+        # Its own thread: Channels runs every connect and disconnect on the shared one.
+        document = await database_sync_to_async(render_live_document, thread_sensitive=False)()
+        if document != self._document:
+            self._document = document
+            self._document_changed.set()
+            self._document_changed.clear()
+
+
+def render_live_document() -> str:
+    return JSONRenderer().render(LiveSerializer(get_live()).data).decode()
