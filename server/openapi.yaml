@@ -209,6 +209,34 @@ paths:
           description: ''
         '400':
           description: teamId is not a team
+  /api/v1/teams/{id}/journey:
+    get:
+      operationId: getJourney
+      description: A team's matches from group to final, its projected routes and
+        what it needs.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: integer
+        required: true
+      tags:
+      - teams
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Journey'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /api/v1/teams/{id}/squad:
     get:
       operationId: getSquad
@@ -431,6 +459,183 @@ components:
       - DEGRADED
       - DOWN
       type: string
+    Journey:
+      type: object
+      description: A team's route through the tournament.
+      properties:
+        version:
+          type: integer
+          readOnly: true
+          description: The tournament version.
+        teamId:
+          type: integer
+        status:
+          allOf:
+          - $ref: '#/components/schemas/JourneyStatus'
+          description: 'NOT_STARTED: the team''s first match has not kicked off. GROUP_STAGE:
+            it has a group match left and is not out; it may be through already. WAITING:
+            it has played its group matches and depends on other results. KNOCKOUT:
+            it is through and still in; nextMatchId is null until its slot is known.
+            KNOCKED_OUT: it is out before the semi-finals; it may have a group match
+            left. THIRD_PLACE_MATCH: it lost a semi-final and the third-place match
+            is unfinished. PLACED: it finished second, third or fourth. CHAMPIONS:
+            it won the final.'
+        stage:
+          allOf:
+          - $ref: '#/components/schemas/Stage'
+          description: The current stage, or the stage in which the team went out.
+            Never THIRD.
+        groupRank:
+          type: integer
+          nullable: true
+          description: Official rank in the group, live scores included. Null until
+            the group starts.
+        isGroupRankCertain:
+          type: boolean
+          description: No remaining result can change groupRank.
+        finalPosition:
+          type: integer
+          nullable: true
+          description: 1 to 4 for CHAMPIONS and PLACED.
+        winsToTitle:
+          type: integer
+          nullable: true
+          description: 1 to 5 for KNOCKOUT, otherwise null.
+        championTeamId:
+          type: integer
+          nullable: true
+          description: The winner of the final. Set for every team once the tournament
+            is over.
+        nextMatchId:
+          type: integer
+          nullable: true
+          description: The match of the NEXT step.
+        lastMatchId:
+          type: integer
+          nullable: true
+          description: The match of the last PLAYED step.
+        stages:
+          type: array
+          items:
+            $ref: '#/components/schemas/JourneyStage'
+          description: 'Always six: GROUP, R32, R16, QF, SF and FINAL.'
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/JourneyStep'
+          description: 'The three group matches, then the knockout matches once the
+            team''s round of 32 slot is certain: up to the final, or up to its defeat.
+            A losing semi-finalist''s steps end with the third-place match.'
+        projectedRoutes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProjectedRoute'
+          description: The routes for finishing first, second and third. Empty once
+            the team is out or steps holds its knockout matches.
+        outlook:
+          allOf:
+          - $ref: '#/components/schemas/Outlook'
+          nullable: true
+          description: What the team needs. Null when neither part applies.
+      required:
+      - championTeamId
+      - finalPosition
+      - groupRank
+      - isGroupRankCertain
+      - lastMatchId
+      - nextMatchId
+      - outlook
+      - projectedRoutes
+      - stage
+      - stages
+      - status
+      - steps
+      - teamId
+      - version
+      - winsToTitle
+    JourneyStage:
+      type: object
+      properties:
+        stage:
+          $ref: '#/components/schemas/Stage'
+        state:
+          allOf:
+          - $ref: '#/components/schemas/StageState'
+          description: ELIMINATED marks the stage in which the team went out, and
+            UNREACHED each later one. Every stage of the champions is PASSED.
+      required:
+      - stage
+      - state
+    JourneyStatus:
+      enum:
+      - NOT_STARTED
+      - GROUP_STAGE
+      - WAITING
+      - KNOCKOUT
+      - KNOCKED_OUT
+      - THIRD_PLACE_MATCH
+      - PLACED
+      - CHAMPIONS
+      type: string
+    JourneyStep:
+      type: object
+      properties:
+        matchId:
+          type: integer
+        stage:
+          $ref: '#/components/schemas/Stage'
+        state:
+          allOf:
+          - $ref: '#/components/schemas/StepState'
+          description: NEXT is the team's first unfinished match, whether in progress
+            or not. A FUTURE knockout step applies only if the team wins the steps
+            before it.
+        side:
+          allOf:
+          - $ref: '#/components/schemas/Side'
+          description: The team's side of the match.
+        opponentTeamId:
+          type: integer
+          nullable: true
+        opponentPlaceholder:
+          type: string
+          nullable: true
+          description: Display text such as "France or Morocco". Null once opponentTeamId
+            is known.
+        projectedOpponentTeamId:
+          type: integer
+          nullable: true
+          description: The round of 32 opponent as the tables stand, while opponentTeamId
+            is null.
+        outcome:
+          nullable: true
+          description: Null until the match is finished. A shoot-out counts as WIN
+            or LOSS.
+          oneOf:
+          - $ref: '#/components/schemas/Outcome'
+          - $ref: '#/components/schemas/Null'
+      required:
+      - matchId
+      - opponentPlaceholder
+      - opponentTeamId
+      - outcome
+      - projectedOpponentTeamId
+      - side
+      - stage
+      - state
+    LastMatchOutlook:
+      type: object
+      properties:
+        matchId:
+          type: integer
+        scenarios:
+          type: array
+          items:
+            $ref: '#/components/schemas/OutlookScenario'
+          description: WIN, DRAW and LOSS, in order.
+      required:
+      - matchId
+      - scenarios
     Live:
       type: object
       properties:
@@ -755,6 +960,47 @@ components:
     'Null':
       enum:
       - null
+    Outcome:
+      enum:
+      - WIN
+      - DRAW
+      - LOSS
+      type: string
+    Outlook:
+      type: object
+      description: Exactly one of the two parts is set.
+      properties:
+        lastMatch:
+          allOf:
+          - $ref: '#/components/schemas/LastMatchOutlook'
+          nullable: true
+          description: Set before and during the team's last group match, unless it
+            is already out.
+        thirdPlace:
+          allOf:
+          - $ref: '#/components/schemas/ThirdPlaceOutlook'
+          nullable: true
+          description: Set while the team has finished third and waits for other groups.
+      required:
+      - lastMatch
+      - thirdPlace
+    OutlookScenario:
+      type: object
+      properties:
+        outcome:
+          $ref: '#/components/schemas/Outcome'
+        verdict:
+          allOf:
+          - $ref: '#/components/schemas/Verdict'
+          description: THROUGH and OUT hold for every score of every remaining match.
+        text:
+          type: string
+          description: 'Display text of one to three sentences, with no final full
+            stop: "Through if Japan don''t beat Sweden. Otherwise out".'
+      required:
+      - outcome
+      - text
+      - verdict
     PatchedDeviceRequest:
       type: object
       properties:
@@ -888,11 +1134,46 @@ components:
       - awayTeamId
       - homeTeamId
       - matchId
+    ProjectedRoute:
+      type: object
+      properties:
+        groupRank:
+          type: integer
+          description: 1, 2 or 3.
+        isCurrent:
+          type: boolean
+          description: The team holds groupRank as the table stands. False on every
+            route while the team is fourth or its group has not started.
+        isPossible:
+          type: boolean
+          description: False once finished results rule out qualifying at groupRank.
+        possibleMatchIds:
+          type: array
+          items:
+            type: integer
+          description: Every round of 32 match that groupRank can lead to. Third place
+            can have several; steps follow the one that applies as the tables stand.
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/JourneyStep'
+          description: Round of 32 to final, all FUTURE.
+      required:
+      - groupRank
+      - isCurrent
+      - isPossible
+      - possibleMatchIds
+      - steps
     Qualification:
       enum:
       - UNDECIDED
       - THROUGH
       - OUT
+      type: string
+    Side:
+      enum:
+      - HOME
+      - AWAY
       type: string
     SpoilerDelaySeconds:
       enum:
@@ -910,6 +1191,14 @@ components:
       - SF
       - THIRD
       - FINAL
+      type: string
+    StageState:
+      enum:
+      - PASSED
+      - CURRENT
+      - UPCOMING
+      - ELIMINATED
+      - UNREACHED
       type: string
     Standing:
       type: object
@@ -959,6 +1248,12 @@ components:
       - teamId
       - thirdPlaceRank
       - won
+    StepState:
+      enum:
+      - PLAYED
+      - NEXT
+      - FUTURE
+      type: string
     Team:
       type: object
       properties:
@@ -1002,6 +1297,31 @@ components:
       - qualification
       - secondaryColor
       - worldRanking
+    ThirdPlaceOutlook:
+      type: object
+      properties:
+        rank:
+          type: integer
+          description: Rank among the twelve third-placed teams as the tables stand.
+            Eight qualify.
+        requiredGroupCount:
+          type: integer
+          description: How many of openGroups must end with a worse third-placed team.
+        openGroups:
+          type: array
+          items:
+            type: string
+          description: The unfinished groups whose third-placed team can end above
+            or below the team.
+        text:
+          type: string
+          description: 'Display text: "Through if 2 of Groups J, K and L end with
+            a worse third-placed team".'
+      required:
+      - openGroups
+      - rank
+      - requiredGroupCount
+      - text
     Tournament:
       type: object
       properties:
@@ -1033,6 +1353,12 @@ components:
       - standings
       - teams
       - version
+    Verdict:
+      enum:
+      - THROUGH
+      - OUT
+      - DEPENDS
+      type: string
   securitySchemes:
     jwtAuth:
       type: http

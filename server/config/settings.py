@@ -137,11 +137,17 @@ SPECTACULAR_SETTINGS = {
         "DevicePlatform": "alerts.models.DevicePlatform",
         "EventType": "tournament.models.EventType",
         "HealthStatus": "health.checks.HealthStatus",
+        "JourneyStatus": "tournament.rules.journey_types.JourneyStatus",
         "MatchStatus": "tournament.models.MatchStatus",
+        "Outcome": "tournament.rules.journey_types.Outcome",
         "Period": "tournament.models.Period",
         "Position": "tournament.models.Position",
         "Qualification": "tournament.models.Qualification",
+        "Side": "tournament.rules.journey_types.Side",
         "Stage": "tournament.models.Stage",
+        "StageState": "tournament.rules.journey_types.StageState",
+        "StepState": "tournament.rules.journey_types.StepState",
+        "Verdict": "tournament.rules.journey_types.Verdict",
     },
 }
 

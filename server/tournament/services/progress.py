@@ -1,0 +1,108 @@
+from collections.abc import Mapping
+
+from django.db import models, transaction
+
+from tournament.models import Match, Qualification, Standing, Team
+from tournament.rules.journey_types import Verdict
+from tournament.rules.placeholders import format_placeholder
+from tournament.rules.progress import Progress, calculate_progress
+from tournament.rules.projection import project_pairings
+from tournament.rules.slots import THIRD_RANK
+from tournament.selectors.progress import TournamentRows
+from tournament.services.versions import calculate_next_version
+
+QUALIFICATION_BY_VERDICT = {
+    Verdict.THROUGH: Qualification.THROUGH,
+    Verdict.OUT: Qualification.OUT,
+    Verdict.DEPENDS: Qualification.UNDECIDED,
+}
+
+
+@transaction.atomic(savepoint=False)
+def recompute_progress() -> bool:
+    """Derive standings, qualification and the bracket from the stored results.
+
+    The caller holds the tournament state lock, and bumps the version if this returns True,
+    which it does when any row changed.
+    """
+    rows = TournamentRows()
+    progress = calculate_progress(rows.build_rule_input())
+    changes = [
+        *_save_standings(progress, rows.standings),
+        *_save_teams(progress, rows.teams),
+        *_save_pairings(progress, rows.matches),
+    ]
+    return any(changes)
+
+
+def _save_standings(progress: Progress, standings: Mapping[int, Standing]) -> list[bool]:
+    changes = []
+    for group, table in progress.tables.items():
+        for row in table:
+            is_third = row.official_rank == THIRD_RANK
+            values = {
+                "rank": row.rank,
+                "official_rank": row.official_rank,
+                "third_place_rank": progress.third_place_ranks[group] if is_third else None,
+                "played": row.played,
+                "won": row.won,
+                "drawn": row.drawn,
+                "lost": row.lost,
+                "gf": row.record.goals_for,
+                "ga": row.record.goals_for - row.record.goal_difference,
+                "points": row.record.points,
+                "conduct_score": row.record.conduct_score,
+                "is_live": row.is_live,
+            }
+            if standing := standings.get(row.team_id):
+                changes.append(_update_row(standing, values))
+            else:
+                Standing.objects.create(team_id=row.team_id, **values)
+                changes.append(True)
+    return changes
+
+
+def _save_teams(progress: Progress, teams: list[Team]) -> list[bool]:
+    return [
+        _update_row(
+            team,
+            {
+                "qualification": QUALIFICATION_BY_VERDICT[progress.certainty.verdicts[team.id]],
+                "eliminated": progress.is_eliminated(team.id),
+            },
+        )
+        for team in teams
+    ]
+
+
+def _save_pairings(progress: Progress, matches: list[Match]) -> list[bool]:
+    projections = project_pairings(progress)
+    changes = []
+    for match in matches:
+        if pairing := progress.bracket.get(match.id):
+            projected_home_id, projected_away_id = projections.get(match.id, (None, None))
+            values: dict[str, object] = {
+                "home_team_id": pairing.team_ids[0],
+                "away_team_id": pairing.team_ids[1],
+                "home_placeholder": format_placeholder(progress, pairing.match, 0),
+                "away_placeholder": format_placeholder(progress, pairing.match, 1),
+            }
+            # A projection is not part of the match response, so it leaves the revision alone.
+            if _find_changed_values(match, values):
+                values["revision"] = calculate_next_version(match.revision)
+            values["projected_home_team_id"] = projected_home_id
+            values["projected_away_team_id"] = projected_away_id
+            changes.append(_update_row(match, values))
+    return changes
+
+
+def _find_changed_values(row: models.Model, values: Mapping[str, object]) -> dict[str, object]:
+    return {name: value for name, value in values.items() if getattr(row, name) != value}
+
+
+def _update_row(row: models.Model, values: Mapping[str, object]) -> bool:
+    changed_values = _find_changed_values(row, values)
+    for name, value in changed_values.items():
+        setattr(row, name, value)
+    row.save(update_fields=changed_values.keys())
+    return bool(changed_values)
