@@ -16,7 +16,10 @@ from news.links import calculate_item_id, parse_http_url, remove_tracking
 
 MAX_ENTRY_COUNT = 200
 MAX_TEXT_LENGTH = 300
-BLOCK_TAG_PATTERN = re.compile(r"</?(br|div|li|p)\b[^<>]*>", re.IGNORECASE)
+# Markup that leaves a space: line breaks, block tags, and scripts or styles with their content.
+BLOCK_TAG_PATTERN = re.compile(
+    r"</?(br|div|li|p)\b[^<>]*>|<(script|style)\b.*?(</\2>|$)", re.IGNORECASE | re.DOTALL
+)
 TAG_PATTERN = re.compile(r"</?[a-z][^<>]*>", re.IGNORECASE)
 # Control characters other than whitespace, zero-width spaces and text direction overrides.
 INVISIBLE_PATTERN = re.compile(
