@@ -1,0 +1,18 @@
+export const cardStrings = {
+  previewTitle: 'Preview',
+  share: 'Share image',
+  shareFailed: 'Couldn’t share the card. Try again.',
+  tagline: 'Independent fan app',
+  shirts: 'Shirts',
+  photos: 'Photos',
+  unavailableTitle: 'Nothing to share yet',
+  unavailableMessage: 'Go back and try again when the card is ready.',
+  fullTime: 'Full time',
+  afterExtraTime: 'After extra time',
+  halfTime: 'Half-time',
+  penalties: 'Penalties',
+  live: (clock: string) => `Live · ${clock}`,
+  shootoutResult: (winnerName: string, score: string) => `${winnerName} win ${score} on penalties`,
+  predictionTitle: (score: string) => `I got ${score}`,
+  missed: 'Missed',
+};

@@ -1,0 +1,38 @@
+import { type Formation, FORMATION_ROWS, type SlotRole } from '@/constants/formations';
+
+/** A slot's centre and width as fractions of the pitch. `y` is 0 at the opponent's goal line. */
+export interface SlotLayout {
+  x: number;
+  y: number;
+  width: number;
+}
+
+const MAX_SLOT_WIDTH = 0.33;
+/** How far the outer slots of a row leave its line, as a fraction of the row's height. */
+const ROW_CURVE = 0.16;
+
+/** Lays out rows of the given sizes from the goalkeeper forward. No two slots of a row overlap. */
+export function calculateSlotLayouts(rowSizes: readonly number[]): SlotLayout[] {
+  return rowSizes.flatMap((rowSize, rowIndex) => {
+    const width = Math.min(1 / rowSize, MAX_SLOT_WIDTH);
+    // Wingers stand behind the striker; in every other row the wide players stand further forward.
+    const outerDirection = rowIndex === rowSizes.length - 1 ? 1 : -1;
+    return Array.from({ length: rowSize }, (_, columnIndex) => {
+      const isOuter = rowSize >= 3 && (columnIndex === 0 || columnIndex === rowSize - 1);
+      const rowOffset = isOuter ? outerDirection * ROW_CURVE : 0;
+      return {
+        x: 0.5 + (columnIndex - (rowSize - 1) / 2) * width,
+        y: 1 - (rowIndex + 0.5 - rowOffset) / rowSizes.length,
+        width,
+      };
+    });
+  });
+}
+
+export function getRowSizes(formation: Formation): number[] {
+  return FORMATION_ROWS[formation].map((row) => row.length);
+}
+
+export function getSlotRoles(formation: Formation): SlotRole[] {
+  return FORMATION_ROWS[formation].flat();
+}

@@ -1,0 +1,64 @@
+import { type Formation, FORMATIONS, POSITIONS, STARTER_COUNT } from '@/constants/formations';
+import type { MatchLineup, Player } from '@/lib/api/types';
+import { findPlayer } from '@/lib/squad/players';
+
+import { findCheapestAssignment } from './assignment';
+import { calculateSlotLayouts, getRowSizes } from './pitchLayout';
+import { fitToFormation, getSquaredDistance, type Selection, type SlotPlayers } from './selection';
+
+/** A published lineup in slot order. A starter who is absent from the squad is null. */
+export interface ArrangedSheet {
+  rowSizes: number[];
+  players: SlotPlayers;
+}
+
+const MAX_ROW_SIZE = 6;
+const FALLBACK_ROW_SIZE = 4;
+
+/** Rows of "4-2-3-1", or rows of four when `formation` does not describe the outfield players. */
+function parseOutfieldRows(formation: string, outfieldCount: number): number[] {
+  const rowSizes = (formation.match(/\d+/g) ?? []).map(Number);
+  const isValid =
+    rowSizes.every((size) => size > 0 && size <= MAX_ROW_SIZE) &&
+    rowSizes.reduce((sum, size) => sum + size, 0) === outfieldCount;
+  if (isValid) return rowSizes;
+  return Array.from({ length: Math.ceil(outfieldCount / FALLBACK_ROW_SIZE) }, (_, rowIndex) =>
+    Math.min(FALLBACK_ROW_SIZE, outfieldCount - rowIndex * FALLBACK_ROW_SIZE),
+  );
+}
+
+/** The source gives no coordinates, so the starters fill the rows from the back by position. */
+export function arrangeSheet(sheet: MatchLineup, squad: readonly Player[]): ArrangedSheet {
+  const starters = sheet.starterPlayerIds.slice(0, STARTER_COUNT).map((playerId, index) => {
+    const player = findPlayer(squad, playerId);
+    // The source lists the goalkeeper first.
+    const position = player?.position ?? (index === 0 ? 'GK' : 'MF');
+    return { player, order: POSITIONS.indexOf(position) };
+  });
+  starters.sort((first, second) => first.order - second.order);
+  return {
+    rowSizes: [1, ...parseOutfieldRows(sheet.formation, starters.length - 1)],
+    players: starters.map(({ player }) => player),
+  };
+}
+
+export function findClosestFormation(rowSizes: readonly number[]): Formation {
+  const layouts = calculateSlotLayouts(rowSizes);
+  const candidates = FORMATIONS.map((formation) => {
+    const targetRowSizes = getRowSizes(formation);
+    const targets = calculateSlotLayouts(targetRowSizes);
+    const { totalCost } = findCheapestAssignment(
+      layouts.map((layout) => targets.map((target) => getSquaredDistance(layout, target))),
+    );
+    // Fans tell formations apart by the defence first, and then by the attack.
+    const defenceCost = 2 * Math.abs((rowSizes[1] ?? 0) - (targetRowSizes[1] ?? 0));
+    const attackCost = Math.abs((rowSizes.at(-1) ?? 0) - (targetRowSizes.at(-1) ?? 0));
+    return { formation, cost: totalCost + defenceCost + attackCost };
+  });
+  return candidates.reduce((best, next) => (next.cost < best.cost ? next : best)).formation;
+}
+
+export function copySheet(sheet: MatchLineup, squad: readonly Player[]): Selection {
+  const { rowSizes, players } = arrangeSheet(sheet, squad);
+  return fitToFormation(players, rowSizes, findClosestFormation(rowSizes));
+}

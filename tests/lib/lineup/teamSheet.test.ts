@@ -1,0 +1,52 @@
+import { FORMATIONS } from '@/constants/formations';
+import { arrangeSheet, copySheet } from '@/lib/lineup/teamSheet';
+import { createSelection, createSheet, listIds } from '@/tests/support/lineups';
+
+const squad = createSelection('4-3-3').players;
+
+describe('arrangeSheet', () => {
+  it('orders the starters GK, DF, MF, FW', () => {
+    const sheet = createSheet({ starterPlayerIds: [1, 9, 6, 2, 10, 7, 3, 11, 8, 4, 5] });
+
+    expect(listIds(arrangeSheet(sheet, squad).players)).toEqual(listIds(squad));
+  });
+
+  it.each([
+    ['4-1-2-3', [1, 4, 1, 2, 3]],
+    [' 4 – 4 – 2 ', [1, 4, 4, 2]],
+    ['', [1, 4, 4, 2]],
+    ['4-4-4', [1, 4, 4, 2]],
+    ['10', [1, 4, 4, 2]],
+  ])('reads formation "%s" as rows %j', (formation, expectedRowSizes) => {
+    expect(arrangeSheet(createSheet({ formation }), squad).rowSizes).toEqual(expectedRowSizes);
+  });
+
+  it('keeps an unknown first starter in goal', () => {
+    const { players } = arrangeSheet(createSheet(), squad.slice(1));
+
+    expect(listIds(players)).toEqual([null, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11]);
+  });
+});
+
+describe('copySheet', () => {
+  it.each([
+    ...FORMATIONS.map((formation) => [formation, formation]),
+    ['4-1-2-3', '4-3-3'],
+    ['4-2-1-3', '4-3-3'],
+    ['4-1-3-2', '4-4-2'],
+    ['4-1-4-1', '4-2-3-1'],
+    ['3-4-1-2', '3-5-2'],
+    ['5-4-1', '5-3-2'],
+    ['5-2-3', '5-3-2'],
+  ])('copies %s as %s', (formation, expected) => {
+    expect(copySheet(createSheet({ formation }), squad).formation).toBe(expected);
+  });
+
+  it('leaves one slot empty for a starter who has left the squad', () => {
+    const remainingSquad = squad.filter((player) => player.id !== 7);
+
+    const { players } = copySheet(createSheet(), remainingSquad);
+
+    expect(listIds(players).sort()).toEqual([...listIds(remainingSquad), null].sort());
+  });
+});
