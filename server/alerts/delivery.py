@@ -5,7 +5,6 @@ from collections import defaultdict
 from dataclasses import dataclass, field
 from datetime import timedelta
 
-import httpx
 from django.conf import settings
 from django.db import transaction
 from django.utils import timezone
@@ -14,7 +13,7 @@ from alerts.batches import claim_next_batch, find_blocked_device_ids, select_rec
 from alerts.devices import delete_devices
 from alerts.models import AlertBatch, Device
 from alerts.outages import record_failure, record_success
-from alerts.relay import RelayError, create_relay_client, post_alert
+from alerts.relay import RelayError, post_alert
 
 logger = logging.getLogger(__name__)
 
@@ -41,25 +40,24 @@ def send_due_alerts() -> int:
         return 0
     sent_count = 0
     dead_tokens: set[str] = set()
-    with create_relay_client() as client:
-        while outcome := _process_next_batch(client):
-            sent_count += outcome.sent_count
-            dead_tokens |= outcome.dead_tokens
-            if outcome.relay_error:
-                record_failure(RELAY_SERVICE, str(outcome.relay_error))
-            elif outcome.sent_count:
-                record_success(RELAY_SERVICE)
+    while outcome := _process_next_batch():
+        sent_count += outcome.sent_count
+        dead_tokens |= outcome.dead_tokens
+        if outcome.relay_error:
+            record_failure(RELAY_SERVICE, str(outcome.relay_error))
+        elif outcome.sent_count:
+            record_success(RELAY_SERVICE)
     # Deleting users takes longer than sending, so it waits until every due batch is out.
     delete_devices(Device.objects.filter(token__in=dead_tokens))
     return sent_count
 
 
 @transaction.atomic
-def _process_next_batch(client: httpx.Client) -> BatchOutcome | None:
+def _process_next_batch() -> BatchOutcome | None:
     batch = claim_next_batch()
     if batch is None:
         return None
-    outcome = _send_batch(client, batch)
+    outcome = _send_batch(batch)
     if outcome.failed_ids or outcome.deferred_ids:
         _reschedule_batch(batch, outcome)
     else:
@@ -67,7 +65,7 @@ def _process_next_batch(client: httpx.Client) -> BatchOutcome | None:
     return outcome
 
 
-def _send_batch(client: httpx.Client, batch: AlertBatch) -> BatchOutcome:
+def _send_batch(batch: AlertBatch) -> BatchOutcome:
     outcome = BatchOutcome()
     blocked_ids = find_blocked_device_ids(batch)
     recipients = select_recipients(batch).values_list("id", "platform", "token")
@@ -81,7 +79,7 @@ def _send_batch(client: httpx.Client, batch: AlertBatch) -> BatchOutcome:
     # One request per platform, so that an FCM failure does not repeat the APNs pushes.
     for platform, ids_by_token in recipients_by_platform.items():
         try:
-            result = post_alert(client, batch.alert, platform, list(ids_by_token))
+            result = post_alert(batch.alert, platform, list(ids_by_token))
         except RelayError as error:
             logger.warning("Alert %s failed for %s: %s", batch.alert.event_id, platform, error)
             outcome.relay_error = error

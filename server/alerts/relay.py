@@ -3,6 +3,7 @@
 import logging
 import re
 from dataclasses import dataclass, field
+from functools import cache
 from typing import Any
 
 import httpx
@@ -36,23 +37,27 @@ class RelayResult:
     retry_tokens: set[str] = field(default_factory=set)
 
 
-def create_relay_client() -> httpx.Client:
-    return httpx.Client(base_url=settings.PUSH_RELAY_URL, timeout=TIMEOUT)
-
-
-def post_alert(client: httpx.Client, alert: Alert, platform: str, tokens: list[str]) -> RelayResult:
+def post_alert(alert: Alert, platform: str, tokens: list[str]) -> RelayResult:
     fields = _build_fields(alert, platform)
     notifications = [
         {**fields, "tokens": tokens[start : start + MAX_TOKENS_PER_NOTIFICATION]}
         for start in range(0, len(tokens), MAX_TOKENS_PER_NOTIFICATION)
     ]
     try:
-        response = client.post("api/push", json={"notifications": notifications})
+        response = _get_client(settings.PUSH_RELAY_URL).post(
+            "api/push", json={"notifications": notifications}
+        )
     except httpx.HTTPError as error:
         raise RelayError(f"POST api/push raised {error!r}") from error
     if not response.is_success:
         raise RelayError(f"POST api/push returned status {response.status_code}")
     return _classify_failures(_parse_failures(response), len(tokens))
+
+
+@cache
+def _get_client(base_url: str) -> httpx.Client:
+    # Building a client loads the TLS trust store, which would delay every alert.
+    return httpx.Client(base_url=base_url, timeout=TIMEOUT)
 
 
 def _build_fields(alert: Alert, platform: str) -> dict[str, Any]:
