@@ -1,0 +1,132 @@
+"""Stores the source's match reports, with their alerts."""
+
+import logging
+from collections.abc import Sequence
+from dataclasses import asdict, fields
+from datetime import datetime
+
+from django.db import transaction
+
+from alerts.outbox import enqueue_alerts
+from ingestion.models import MatchTracker
+from ingestion.reconciliation.match import reconcile_match
+from ingestion.reconciliation.public_timeline import build_public_timeline
+from ingestion.reconciliation.state import MatchHistory, MatchState
+from ingestion.records import MatchDetailRecord, MatchRecord
+from ingestion.schedule import calculate_digest
+from ingestion.services.changes import ChangeLevel, assign_fields
+from ingestion.services.match_details import save_events, save_lineups, save_stats
+from ingestion.services.reports import (
+    MatchReport,
+    complete_teams,
+    remove_other_teams,
+    validate_teams,
+)
+from tournament.models import IN_PROGRESS_STATUSES, Match, Stage, Team
+from tournament.services.versions import calculate_next_version
+
+logger = logging.getLogger(__name__)
+
+CLOCK_FIELDS = {"elapsed", "extra"}
+
+
+def store_reports(reports: Sequence[MatchReport], now: datetime) -> ChangeLevel:
+    """Store each report atomically. The caller holds the tournament state lock."""
+    match_ids = [report.summary.id for report in reports]
+    matches = Match.objects.prefetch_related("events", "stats", "lineups").in_bulk(match_ids)
+    trackers = MatchTracker.objects.in_bulk(match_ids)
+    team_ids = set(Team.objects.values_list("id", flat=True))
+    level = ChangeLevel.NONE
+    for report in reports:
+        match = matches[report.summary.id]
+        tracker = trackers.get(match.id) or MatchTracker(match=match)
+        try:
+            with transaction.atomic():
+                match_level = _store_report(report, match, tracker, team_ids, now)
+        except Exception:
+            # The tracker is rolled back too, so the next pass retries this match.
+            logger.exception("Storing match %s failed", match.id)
+        else:
+            level = max(level, match_level)
+    return level
+
+
+def _store_report(
+    report: MatchReport, match: Match, tracker: MatchTracker, team_ids: set[int], now: datetime
+) -> ChangeLevel:
+    record = complete_teams(report.match, match)
+    level = ChangeLevel.NONE
+    if validate_teams(record, match, team_ids):
+        level = _apply_record(record, report.detail, match, tracker, now)
+    tracker.summary_digest = calculate_digest(report.summary)
+    tracker.detail_read_at = now if report.detail else None
+    tracker.save()
+    return level
+
+
+def _apply_record(
+    record: MatchRecord,
+    detail: MatchDetailRecord | None,
+    match: Match,
+    tracker: MatchTracker,
+    now: datetime,
+) -> ChangeLevel:
+    previous = _load_state(match, tracker)
+    events = remove_other_teams(detail.events, record, "events") if detail else None
+    result = reconcile_match(previous, record, events, now)
+    if result.is_discarded:
+        logger.warning(
+            "Skipped match %s: status is %r after %r.", match.id, record.status, match.status
+        )
+        return ChangeLevel.NONE
+
+    level = _save_match(match, result.state, detail)
+    enqueue_alerts(match, result.alert_drafts)
+    tracker.history = asdict(result.state.history)
+    tracker.has_running_timer = result.has_running_timer
+    return level
+
+
+def _load_state(match: Match, tracker: MatchTracker) -> MatchState:
+    values = {field.name: getattr(match, field.name) for field in fields(MatchRecord)}
+    return MatchState(
+        summary=MatchRecord(**values),
+        is_knockout=match.stage != Stage.GROUP,
+        finished_at=match.finished_at,
+        history=MatchHistory.from_json(tracker.history),
+    )
+
+
+def _save_match(match: Match, state: MatchState, detail: MatchDetailRecord | None) -> ChangeLevel:
+    levels = []
+    if changed_names := assign_fields(match, _build_match_values(state)):
+        levels.append(
+            ChangeLevel.RESPONSE if changed_names <= CLOCK_FIELDS else ChangeLevel.PROGRESS
+        )
+    # A card in a finished match changes the conduct score, and with it the standings.
+    if save_events(match, build_public_timeline(state)):
+        is_in_progress = match.status in IN_PROGRESS_STATUSES
+        levels.append(ChangeLevel.RESPONSE if is_in_progress else ChangeLevel.PROGRESS)
+    if detail:
+        stats = remove_other_teams(detail.stats, state.summary, "stats")
+        if state.history.has_kicked_off and save_stats(match, stats.records):
+            is_in_progress = match.status in IN_PROGRESS_STATUSES
+            levels.append(ChangeLevel.RESPONSE if is_in_progress else ChangeLevel.VERSION)
+        lineups = remove_other_teams(detail.lineups, state.summary, "lineups")
+        if save_lineups(match, lineups.records):
+            levels.append(ChangeLevel.VERSION)
+    if levels:
+        match.revision = calculate_next_version(match.revision)
+        match.save()
+    return max(levels, default=ChangeLevel.NONE)
+
+
+def _build_match_values(state: MatchState) -> dict[str, object]:
+    values = asdict(state.summary) | {"finished_at": state.finished_at}
+    if state.is_knockout:
+        values["source_home_team_id"] = state.summary.home_team_id
+        values["source_away_team_id"] = state.summary.away_team_id
+    if len(state.summary.team_ids) < 2:
+        # recompute_progress completes a partial pairing from the bracket.
+        del values["home_team_id"], values["away_team_id"]
+    return values

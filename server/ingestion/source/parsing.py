@@ -1,0 +1,89 @@
+"""Converts reply bodies to records. An invalid record is logged and costs only itself."""
+
+import json
+import reprlib
+from typing import Any
+
+from rest_framework.exceptions import ValidationError
+from rest_framework.serializers import as_serializer_error
+
+from ingestion.invalid_records import log_invalid_field
+from ingestion.records import Listing, MatchDetailRecord, MatchRecord, PlayerRecord, StandingRecord
+from ingestion.source import serializers
+from ingestion.source.protocol import SourceError
+
+MAX_RECORD_COUNT = 2000
+
+
+def parse_matches(path: str, body: bytes) -> Listing[MatchRecord]:
+    return _parse_listing(_decode_json(path, body), serializers.MatchSerializer(), path, "id")
+
+
+def parse_standings(path: str, body: bytes) -> Listing[StandingRecord]:
+    items = _decode_json(path, body)
+    return _parse_listing(items, serializers.StandingSerializer(), path, "teamId")
+
+
+def parse_players(path: str, body: bytes) -> Listing[PlayerRecord]:
+    return _parse_listing(_decode_json(path, body), serializers.PlayerSerializer(), path, "id")
+
+
+def parse_match_detail(path: str, body: bytes) -> MatchDetailRecord:
+    detail = _decode_json(path, body)
+    if not isinstance(detail, dict) or "match" not in detail:
+        raise SourceError(f"{path} must be an object with a match, got {reprlib.repr(detail)}")
+    events, stats, lineups = detail.get("events"), detail.get("stats"), detail.get("lineups")
+    return MatchDetailRecord(
+        match=_parse_record(detail["match"], serializers.MatchSerializer(), f"{path} match"),
+        events=_parse_listing(events or [], serializers.EventSerializer(), f"{path} events", "id"),
+        stats=_parse_listing(stats or [], serializers.StatsSerializer(), f"{path} stats", "teamId"),
+        lineups=_parse_listing(
+            lineups or [], serializers.LineupSerializer(), f"{path} lineups", "teamId"
+        ),
+    )
+
+
+def _decode_json(path: str, body: bytes) -> Any:
+    try:
+        return json.loads(body)
+    except (ValueError, RecursionError) as error:
+        raise SourceError(f"{path} must be JSON, got {body[:60]!r}") from error
+
+
+def _parse_listing(
+    items: Any, serializer: serializers.RecordSerializer, location: str, id_field: str
+) -> Listing[Any]:
+    if not isinstance(items, list) or len(items) > MAX_RECORD_COUNT:
+        raise SourceError(
+            f"{location} must be an array of at most {MAX_RECORD_COUNT} records,"
+            f" got {reprlib.repr(items)}"
+        )
+    records_by_id: dict[object, Any] = {}
+    invalid_ids = set()
+    for item in items:
+        raw_id = item.get(id_field) if isinstance(item, dict) else None
+        record_location = f"{location} record with {id_field} {reprlib.repr(raw_id)}"
+        record = _parse_record(item, serializer, record_location)
+        if record is None:
+            invalid_ids.add(str(raw_id).strip())
+            continue
+        record_id = getattr(record, str(serializer.fields[id_field].source))
+        if record_id in records_by_id:
+            log_invalid_field(record_location, id_field, raw_id, "An earlier record has this id.")
+        else:
+            records_by_id[record_id] = record
+    return Listing(tuple(records_by_id.values()), frozenset(invalid_ids))
+
+
+def _parse_record(item: Any, serializer: serializers.RecordSerializer, location: str) -> Any:
+    if not isinstance(item, dict):
+        log_invalid_field(location, "the record", item, "Expected an object.")
+        return None
+    try:
+        return serializer.run_validation(item)
+    except ValidationError as error:
+        field_name, messages = next(iter(as_serializer_error(error).items()))
+        # A list field reports its errors in a dictionary keyed by index.
+        reason = messages[0] if isinstance(messages, list) else "An item is invalid."
+        log_invalid_field(location, field_name, item.get(field_name), reason)
+        return None
