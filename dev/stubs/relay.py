@@ -17,7 +17,9 @@ def convert_notification(notification: JsonObject) -> JsonObject:
         "title": notification["title"],
         "body": notification["message"],
         "collapseId": (
-            notification["collapse_id"] if is_ios else notification["android"]["collapse_key"]
+            notification["collapse_id"]
+            if is_ios
+            else notification["android"]["notification"]["tag"]
         ),
         "data": notification["data"]["body"] if is_ios else notification["data"],
     }

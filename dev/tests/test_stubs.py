@@ -15,7 +15,7 @@ ALERT_TEXT = {"tokens": ["token-1"], "title": "Goal", "message": "1-0"}
 IOS_NOTIFICATION = ALERT_TEXT | {"platform": 1, "collapse_id": "c", "data": {"body": PUSH_DATA}}
 ANDROID_NOTIFICATION = ALERT_TEXT | {
     "platform": 2,
-    "android": {"collapse_key": "c"},
+    "android": {"notification": {"tag": "c"}},
     "data": PUSH_DATA,
 }
 
