@@ -5,6 +5,12 @@ from urllib.parse import urlsplit
 from django.core.exceptions import ImproperlyConfigured
 
 
+def parse_required_value(name: str, value: str) -> str:
+    if not value.strip():
+        raise ImproperlyConfigured(f"Set the {name} environment variable")
+    return value
+
+
 def parse_service_url(name: str, value: str) -> str:
     """Return a base URL without its trailing slash, or "" when the variable is unset."""
     url = value.strip().rstrip("/")

@@ -1,11 +1,17 @@
 """Django settings. `.env.example` lists every variable that they read."""
 
+import os
 from datetime import timedelta
 from pathlib import Path
 
 import environ
 
-from config.environment import parse_interval_seconds, parse_news_feeds, parse_service_url
+from config.environment import (
+    parse_interval_seconds,
+    parse_news_feeds,
+    parse_required_value,
+    parse_service_url,
+)
 
 BASE_DIR = Path(__file__).resolve().parent.parent
 
@@ -13,7 +19,8 @@ env = environ.Env()
 
 # Security
 
-SECRET_KEY = env.str("SECRET_KEY")
+# Not through env, which reads a value that starts with "$" as the name of another variable.
+SECRET_KEY = parse_required_value("SECRET_KEY", os.environ.get("SECRET_KEY", ""))
 DEBUG = env.bool("DEBUG", default=False)
 ALLOWED_HOSTS = [host.strip() for host in env.list("ALLOWED_HOSTS", default=[])]
 
@@ -89,7 +96,7 @@ MEDIA_URL = "/media/"
 # External services
 
 MATCH_SOURCE_URL = parse_service_url("MATCH_SOURCE_URL", env.str("MATCH_SOURCE_URL", default=""))
-MATCH_SOURCE_TOKEN = env.str("MATCH_SOURCE_TOKEN", default="")
+MATCH_SOURCE_TOKEN = os.environ.get("MATCH_SOURCE_TOKEN", "")
 SOURCE_POLL_INTERVAL_SECONDS = parse_interval_seconds(
     "SOURCE_POLL_INTERVAL_SECONDS", env.str("SOURCE_POLL_INTERVAL_SECONDS", default="1")
 )

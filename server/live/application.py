@@ -3,12 +3,11 @@
 import asyncio
 from collections.abc import Collection, Mapping
 
-from channels.routing import ProtocolTypeRouter, URLRouter
-from django.urls import path, re_path
+from channels.routing import ProtocolTypeRouter
 
 from live.asgi_types import Application, Receive, Scope, Send
 from live.cache import ResponseCache
-from live.consumers import LiveConsumer, RejectingConsumer
+from live.consumers import LiveConsumer
 from live.feed import LiveFeed
 from live.subscription import listen_for_changes
 
@@ -37,10 +36,6 @@ def create_application(
                 task.cancel()
         await send({"type": "lifespan.shutdown.complete"})
 
-    socket_routes = [
-        path("api/v1/live", LiveConsumer.as_asgi(feed=feed)),
-        re_path("", RejectingConsumer.as_asgi()),
-    ]
     return ProtocolTypeRouter(
-        {"http": cache, "websocket": URLRouter(socket_routes), "lifespan": handle_lifespan}
+        {"http": cache, "websocket": LiveConsumer.as_asgi(feed=feed), "lifespan": handle_lifespan}
     )

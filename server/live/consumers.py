@@ -7,6 +7,7 @@ from django.http.request import split_domain_port, validate_host
 
 from live.feed import LiveFeed
 
+SOCKET_PATH = "/api/v1/live"
 MAX_INBOUND_MESSAGE_BYTES = 1024
 CLOSE_CODE_MESSAGE_TOO_BIG = 1009
 
@@ -22,7 +23,7 @@ class LiveConsumer(AsyncWebsocketConsumer):
     async def connect(self) -> None:
         host = dict(self.scope["headers"]).get(b"host", b"").decode("latin-1")
         domain, _ = split_domain_port(host)
-        if not validate_host(domain, settings.ALLOWED_HOSTS):
+        if self.scope["path"] != SOCKET_PATH or not validate_host(domain, settings.ALLOWED_HOSTS):
             await self.close()
             return
         await self.accept()
@@ -49,10 +50,3 @@ class LiveConsumer(AsyncWebsocketConsumer):
             while True:
                 document = await self._feed.wait_for_document(document)
                 await self.send(text_data=document)
-
-
-class RejectingConsumer(AsyncWebsocketConsumer):
-    """Refuses the handshake; URLRouter raises for a path that has no route."""
-
-    async def connect(self) -> None:
-        await self.close()

@@ -2,9 +2,9 @@
 
 import asyncio
 import logging
-from contextlib import suppress
+from contextlib import closing, suppress
 
-from channels.db import database_sync_to_async
+from django.db import connection
 from rest_framework.renderers import JSONRenderer
 
 from live.selectors import get_live
@@ -42,11 +42,12 @@ class LiveFeed:
             except Exception:
                 logger.exception("Rendering the live document failed; sockets keep the last one")
             with suppress(TimeoutError):
-                await asyncio.wait_for(self._refresh_requested.wait(), RECHECK_INTERVAL_SECONDS)
+                async with asyncio.timeout(RECHECK_INTERVAL_SECONDS):
+                    await self._refresh_requested.wait()
 
     async def _refresh_document(self) -> None:
-        # Its own thread: Channels runs every connect and disconnect on the shared one.
-        document = await database_sync_to_async(render_live_document, thread_sensitive=False)()
+        # Not database_sync_to_async: its one thread also serves every connect and disconnect.
+        document = await asyncio.to_thread(render_live_document)
         if document != self._document:
             self._document = document
             self._document_changed.set()
@@ -54,4 +55,5 @@ class LiveFeed:
 
 
 def render_live_document() -> str:
-    return JSONRenderer().render(LiveSerializer(get_live()).data).decode()
+    with closing(connection):
+        return JSONRenderer().render(LiveSerializer(get_live()).data).decode()

@@ -1,0 +1,77 @@
+import os
+import re
+import secrets
+import subprocess
+import sys
+
+import pytest
+from django.conf import settings
+from django.core.management import call_command
+from django.db import connection
+
+from config.celery import app as celery_app
+from tournament.models import Team
+
+
+def read_example_environment():
+    text = (settings.BASE_DIR / ".env.example").read_text()
+    return dict(re.findall(r'^(\w+)="?(.*?)"?$', text, re.MULTILINE))
+
+
+def run_python(arguments, **environment):
+    return subprocess.run(
+        [sys.executable, *arguments],
+        cwd=settings.BASE_DIR,
+        env={"PATH": os.environ["PATH"], **read_example_environment(), **environment},
+        capture_output=True,
+        text=True,
+    )
+
+
+def test_example_environment_passes_the_deployment_checks():
+    process = run_python(
+        ["manage.py", "check", "--deploy", "--fail-level=WARNING"],
+        SECRET_KEY=secrets.token_urlsafe(50),
+    )
+
+    assert process.returncode == 0, process.stderr
+
+
+def test_server_refuses_to_start_with_an_empty_secret_key():
+    process = run_python(["-c", "import config.asgi"])
+
+    assert "Set the SECRET_KEY environment variable" in process.stderr
+
+
+def test_example_environment_lists_every_variable_that_settings_read():
+    source = (settings.BASE_DIR / "config" / "settings.py").read_text()
+
+    names = set(re.findall(r'(?:env\.\w+|os\.environ\.get)\(\s*"(\w+)"', source))
+
+    assert names == set(read_example_environment())
+
+
+def test_every_scheduled_task_exists():
+    celery_app.loader.import_default_modules()
+
+    assert set(settings.CELERY_BEAT_SCHEDULE) <= set(celery_app.tasks)
+
+
+@pytest.mark.django_db
+def test_migrations_match_the_models():
+    call_command("makemigrations", check=True, dry_run=True)
+
+
+@pytest.mark.django_db(transaction=True)
+def test_pool_replaces_connections_that_the_database_closed():
+    connection.close()
+    connection.close_pool()
+    Team.objects.count()
+    connection.close()
+    with connection.Database.connect(**connection.get_connection_params()) as administrator:
+        administrator.execute(
+            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
+            " WHERE datname = current_database() AND pid <> pg_backend_pid()"
+        )
+
+    assert Team.objects.count() == 0
