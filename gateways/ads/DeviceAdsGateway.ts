@@ -14,7 +14,7 @@ export class DeviceAdsGateway implements AdsGateway {
 
 function buildLineupBanner(nationName: string | null): AdBanner {
   return {
-    headline: nationName ? strings.getLineupHeadline(nationName) : strings.lineupHeadline,
+    headline: nationName ? strings.nationLineupHeadline(nationName) : strings.lineupHeadline,
     detail: strings.lineupDetail,
     destination: 'LINEUP_BUILDER',
   };
@@ -22,7 +22,7 @@ function buildLineupBanner(nationName: string | null): AdBanner {
 
 function buildJourneyBanner(nationName: string | null): AdBanner {
   return {
-    headline: nationName ? strings.getJourneyHeadline(nationName) : strings.journeyHeadline,
+    headline: nationName ? strings.nationJourneyHeadline(nationName) : strings.journeyHeadline,
     detail: strings.journeyDetail,
     destination: 'JOURNEY',
   };
