@@ -88,8 +88,9 @@ export class BackendStub {
   updateMatch(matchId: number, changes: Partial<Match>): Match {
     const { match } = this.getMatchDetail(matchId);
     if (Object.keys(changes).some((key) => key !== 'elapsed' && key !== 'extra')) {
-      this.data.tournament.version += 1;
-      Object.values(this.data.journeys).forEach((journey) => (journey.version += 1));
+      for (const document of [this.data.tournament, ...Object.values(this.data.journeys)]) {
+        Object.assign(document, { version: document.version + 1 });
+      }
     }
     return Object.assign(match, changes, { revision: match.revision + 1 });
   }

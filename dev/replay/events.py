@@ -32,7 +32,7 @@ def expand_disallowed_goal(record: JsonObject) -> list[JsonObject]:
     shared_keys = ("id", "matchId", "period", "extra", "teamId", "playerId", "playerName")
     goal = {key: record[key] for key in shared_keys} | {"type": "GOAL", "minute": minute}
     if minute == 90:
-        return [goal, create_review(goal, extra=(goal["extra"] or 0) + 1)]
+        return [goal, create_review(goal, extra=(record["extra"] or 0) + 1)]
     return [goal, create_review(goal, minute=max(record["reviewMinute"], minute + 1))]
 
 

@@ -8,8 +8,9 @@ import { rootDirectory } from '@/dev/stack/paths';
 const SETTLE_DELAY_MS = 600;
 
 function getOutputDirectory(): string {
-  const { SCREEN_WIDTH, FONT_SCALE } = process.env;
-  const variant = [SCREEN_WIDTH && `${SCREEN_WIDTH}pt`, FONT_SCALE && `${FONT_SCALE}x`];
+  const screenWidth = process.env.SCREEN_WIDTH;
+  const fontScale = process.env.FONT_SCALE;
+  const variant = [screenWidth && `${screenWidth}pt`, fontScale && `${fontScale}x`];
   return path.join(rootDirectory, 'screenshots', variant.filter(Boolean).join('-'));
 }
 

@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from the pattern. */
 import { test as base } from '@playwright/test';
 
 import { type Checkpoint, DEFAULT_CHECKPOINT } from '@/dev/stack/checkpoints';
