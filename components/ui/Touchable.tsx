@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import {
+  Animated,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { useIsMotionReduced } from '@/contexts/DeviceSettingsContext';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
+  style?: StyleProp<ViewStyle>;
+  /** Use 1 for a full-width row, which only dims. */
+  pressedScale?: number;
+}
+
+/** Shrinks and dims while pressed, and springs back. */
+export function Touchable({ style, pressedScale = 0.96, ...props }: TouchableProps) {
+  const isMotionReduced = useIsMotionReduced();
+  const [pressProgress] = useState(() => new Animated.Value(0));
+
+  function animatePress(toValue: number): void {
+    Animated.spring(pressProgress, { toValue, speed: 30, useNativeDriver: true }).start();
+  }
+
+  function interpolatePress(pressedValue: number) {
+    return pressProgress.interpolate({ inputRange: [0, 1], outputRange: [1, pressedValue] });
+  }
+
+  return (
+    <AnimatedPressable
+      role="button"
+      {...props}
+      onPressIn={() => animatePress(1)}
+      onPressOut={() => animatePress(0)}
+      style={[
+        style,
+        {
+          opacity: props.disabled ? 0.5 : interpolatePress(0.7),
+          transform: [{ scale: interpolatePress(isMotionReduced ? 1 : pressedScale) }],
+        },
+      ]}
+    />
+  );
+}

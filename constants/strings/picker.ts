@@ -1,0 +1,18 @@
+export const pickerStrings = {
+  title: 'Pick your nation',
+  subtitle: 'The whole app will wear its colours.',
+  switchTitle: 'Follow another team',
+  switchSubtitle: 'New colours, a new journey. Your earlier ones are kept.',
+  searchLabel: 'Search nations',
+  searchPlaceholder: (teamCount: number) => `Search ${teamCount} nations`,
+  clearSearch: 'Clear search',
+  noMatchTitle: (query: string) => `No nation matches “${query}”`,
+  noMatchMessage: 'Check the spelling. Only the nations at this tournament are listed.',
+  stillIn: 'Still in',
+  knockedOut: 'Knocked out',
+  following: 'Following',
+  returnTitle: 'Welcome back',
+  returnSubtitle: 'Your nation, settings and lineups are still here.',
+  connectTitle: 'Connect to get started',
+  connectMessage: 'Pennant needs a connection to load the tournament. After that it works offline.',
+};

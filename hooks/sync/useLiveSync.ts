@@ -1,0 +1,61 @@
+import { focusManager, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { useIsForeground } from '@/hooks/useIsForeground';
+import { useSettings } from '@/hooks/useSettings';
+import type { Match } from '@/lib/api/types';
+import { calculatePollDelayMs } from '@/lib/sync/pollSchedule';
+import { liveResource } from '@/lib/sync/resources';
+import { subscribeToLiveSocket } from '@/lib/sync/subscribeToLiveSocket';
+
+import { createRequestOptions } from './createRequestOptions';
+import { useOutdatedRefetch } from './useOutdatedRefetch';
+
+/** Keeps the live document current in the foreground, by polling and over the socket. */
+export function useLiveSync(matches: readonly Match[]): { isOffline: boolean } {
+  const services = useServices();
+  const { api, gateways, responseStore } = services;
+  const queryClient = useQueryClient();
+  const isForeground = useIsForeground();
+  const { spoilerDelaySeconds } = useSettings().settings;
+  const [isConnected, setIsConnected] = useState(true);
+
+  const { isError, refetch } = useQuery({
+    ...createRequestOptions(services, liveResource),
+    refetchOnWindowFocus: 'always',
+    refetchInterval: (query) =>
+      calculatePollDelayMs({
+        hasLiveMatch: responseStore.getLiveMatches().length > 0,
+        hasLastPollFailed: query.state.status === 'error',
+        matches,
+        nowMs: Date.now(),
+      }),
+  });
+
+  useOutdatedRefetch(isForeground);
+
+  useEffect(() => focusManager.setFocused(isForeground), [isForeground]);
+
+  useEffect(() => {
+    responseStore.delayQueue.setDelay(spoilerDelaySeconds * 1000);
+  }, [responseStore, spoilerDelaySeconds]);
+
+  useEffect(() => {
+    return gateways.network.onConnectivityChange((isNowConnected) => {
+      setIsConnected(isNowConnected);
+      if (isNowConnected && focusManager.isFocused()) void refetch({ cancelRefetch: false });
+    });
+  }, [gateways, refetch]);
+
+  useEffect(() => {
+    if (!isForeground || !isConnected) return;
+    return subscribeToLiveSocket(gateways.network.openSocket, api.liveSocketUrl, async (live) => {
+      await responseStore.receive(liveResource, live);
+      // Counts as a successful poll: it clears a failure and restarts the interval.
+      queryClient.setQueryData([liveResource.key], live.version);
+    });
+  }, [isForeground, isConnected, gateways, api, responseStore, queryClient]);
+
+  return { isOffline: isError || !isConnected };
+}

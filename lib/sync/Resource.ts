@@ -1,0 +1,32 @@
+import type { Schema } from 'yup';
+
+import type { SendRequest } from '@/lib/api/ApiClient';
+import type { Live, Match, Tournament } from '@/lib/api/types';
+
+/** The newest live document and snapshot that were received, whether or not they show yet. */
+export interface ReceivedState {
+  live: Live | undefined;
+  tournament: Tournament | undefined;
+}
+
+/** One GET response of the API, and how it is ordered, refreshed and delayed. */
+export interface Resource<Value> {
+  key: string;
+  schema: Schema<Value>;
+  sendRequest: SendRequest<Value>;
+  /** The age after which opening a screen requests it again. Without it, only `isOutdated` does. */
+  maxAgeMs?: number;
+  /** Combines a response with the previous one, so that an older one never wins. */
+  merge?(previous: Value, next: Value): Value;
+  /** Whether the server has a newer response than `value`, requested at tournament `version`. */
+  isOutdated?(response: { value: Value; version: number }, received: ReceivedState): boolean;
+  /** Whether the response can reveal what happens in this live match. */
+  canReveal?(liveMatch: Match): boolean;
+  /** What may show during the spoiler delay when there is no earlier response. */
+  conceal?(value: Value, liveMatches: readonly Match[]): Value;
+}
+
+export interface ReceivedResponse<Value> {
+  value: Value;
+  receivedAtMs: number;
+}

@@ -1,0 +1,98 @@
+import type { Match } from '@/lib/api/types';
+import type { KeyValueStorage } from '@/lib/storage/KeyValueStorage';
+
+import { DelayQueue } from './DelayQueue';
+import type { ReceivedResponse, Resource } from './Resource';
+import { liveResource } from './resources';
+import { readCachedResponse, writeCachedResponse } from './responseCache';
+
+interface Entry<Value> {
+  received?: Value;
+  displayed?: ReceivedResponse<Value>;
+  restoration?: Promise<void>;
+}
+
+/**
+ * Every API response passes through here on its way to the screens. This is the one point that
+ * orders responses, keeps them for offline use and applies the spoiler delay.
+ */
+export class ResponseStore {
+  readonly delayQueue = new DelayQueue();
+  private readonly entries = new Map<string, Entry<unknown>>();
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private readonly storage: KeyValueStorage) {}
+
+  subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** What the screens may show. */
+  getDisplayed<Value>(resource: Resource<Value>): ReceivedResponse<Value> | undefined {
+    return this.getEntry(resource).displayed;
+  }
+
+  /** The newest response since launch, which the spoiler delay may still be holding. */
+  getReceived<Value>(resource: Resource<Value>): Value | undefined {
+    return this.getEntry(resource).received;
+  }
+
+  /** The matches in progress on the server or on the screen. They differ during a delay. */
+  getLiveMatches(): Match[] {
+    return [
+      ...(this.getReceived(liveResource)?.matches ?? []),
+      ...(this.getDisplayed(liveResource)?.value.matches ?? []),
+    ];
+  }
+
+  /** Loads the cached response from storage, once. */
+  restore<Value>(resource: Resource<Value>): Promise<void> {
+    const entry = this.getEntry(resource);
+    entry.restoration ??= readCachedResponse(this.storage, resource).then((cachedResponse) => {
+      entry.displayed = cachedResponse;
+      this.notifyListeners();
+    });
+    return entry.restoration;
+  }
+
+  async receive<Value>(resource: Resource<Value>, value: Value): Promise<void> {
+    await this.restore(resource);
+    const entry = this.getEntry(resource);
+    const previous = entry.received ?? entry.displayed?.value;
+    entry.received = previous && resource.merge ? resource.merge(previous, value) : value;
+    const response = { value: entry.received, receivedAtMs: Date.now() };
+
+    const liveMatches = this.getLiveMatches();
+    const isDelayed =
+      this.delayQueue.delayMs > 0 && liveMatches.some((match) => resource.canReveal?.(match));
+    if (!isDelayed) {
+      this.display(resource, response);
+      return;
+    }
+    if (!entry.displayed && resource.conceal) {
+      entry.displayed = { ...response, value: resource.conceal(response.value, liveMatches) };
+    }
+    this.delayQueue.enqueue(() => this.display(resource, response));
+    this.notifyListeners();
+  }
+
+  private display<Value>(resource: Resource<Value>, response: ReceivedResponse<Value>): void {
+    const entry = this.getEntry(resource);
+    // A delayed response may be due after a later one that needed no delay.
+    if (entry.displayed?.value === entry.received && response.value !== entry.received) return;
+    entry.displayed = response;
+    this.notifyListeners();
+    void writeCachedResponse(this.storage, resource, response);
+  }
+
+  private getEntry<Value>(resource: Resource<Value>): Entry<Value> {
+    if (!this.entries.has(resource.key)) this.entries.set(resource.key, {});
+    // Only this resource writes under its key, so the entry has its type.
+    return this.entries.get(resource.key) as Entry<Value>;
+  }
+
+  private notifyListeners(): void {
+    this.listeners.forEach((listener) => listener());
+  }
+}
