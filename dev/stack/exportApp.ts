@@ -6,6 +6,7 @@ export const expoEnvironment = {
   ...process.env,
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',
+  EXPO_PUBLIC_API_URL: 'https://api.pennant.example',
 } satisfies NodeJS.ProcessEnv;
 
 /** Runs a production `expo export` of the Expo project in `projectDirectory`. */
@@ -16,7 +17,7 @@ export function exportApp(
 ): void {
   execFileSync(expoPath, ['export', `--output-dir=${outputDirectory}`, ...exportArguments], {
     cwd: projectDirectory,
-    env: { ...expoEnvironment, EXPO_PUBLIC_API_URL: 'https://api.pennant.example' },
+    env: expoEnvironment,
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }

@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { Stack } from '@/dev/stack/Stack';
 
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+
 export interface AppOptions {
   /** The followed nation. Without it, the app starts as a fresh install. */
   teamId?: number;
@@ -9,14 +11,12 @@ export interface AppOptions {
   settings?: Record<string, unknown>;
   /** Other stored values, by storage key. */
   storage?: Record<string, unknown>;
-  /** Query parameters for the dev entry. */
-  query?: Record<string, string>;
 }
 
 export async function navigateToApp(
   page: Page,
   stack: Stack,
-  { teamId, settings, storage, query }: AppOptions,
+  { teamId, settings, storage }: AppOptions,
 ): Promise<void> {
   const valueByKey = {
     'pennant.follow': teamId && { teamId, history: [], followedAt: new Date().toISOString() },
@@ -32,12 +32,13 @@ export async function navigateToApp(
     }
   }, Object.entries(valueByKey));
 
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+
   const parameters = new URLSearchParams({
     api: stack.apiUrl,
     stub: stack.stubUrl,
-    insets: '1',
     fontScale: process.env.FONT_SCALE ?? '1',
-    ...query,
   });
   await page.goto(`${process.env.E2E_APP_URL}/?${parameters}`);
 }
