@@ -1,4 +1,4 @@
-import type { PushGateway, PushToken } from '@/gateways/push/PushGateway';
+import type { PushGateway } from '@/gateways/push/PushGateway';
 import { parsePushData, type PushData, type PushMessage } from '@/lib/alerts/pushMessage';
 
 const RECONNECT_DELAY_MS = 1000;
@@ -12,7 +12,7 @@ export class FakePushGateway implements PushGateway {
   permissionRequestCount = 0;
   token = 'fake-push-token';
 
-  private readonly tokenHandlers = new Set<(token: PushToken) => void>();
+  private readonly tokenHandlers = new Set<(token: string) => void>();
   private readonly messageHandlers = new Set<(message: PushMessage) => void>();
   private readonly openHandlers = new Set<(data: PushData) => void>();
   private launchData: PushData | null = null;
@@ -30,14 +30,14 @@ export class FakePushGateway implements PushGateway {
     return this.isPermissionGranted;
   }
 
-  async getToken(): Promise<PushToken> {
+  async getToken() {
     if (this.socket === null) {
       this.connectToRelay();
     }
-    return { token: this.token, platform: 'ANDROID' };
+    return this.token;
   }
 
-  onToken(handler: (token: PushToken) => void) {
+  onToken(handler: (token: string) => void) {
     return addHandler(this.tokenHandlers, handler);
   }
 
@@ -67,7 +67,7 @@ export class FakePushGateway implements PushGateway {
   rotateToken(token: string) {
     this.token = token;
     this.socket?.close();
-    this.tokenHandlers.forEach((handler) => handler({ token, platform: 'ANDROID' }));
+    this.tokenHandlers.forEach((handler) => handler(token));
   }
 
   private connectToRelay() {

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { alertsStrings } from '@/constants/strings/alerts';
 import { parsePushData, type PushData, type PushMessage } from '@/lib/alerts/pushMessage';
 
-import type { PushGateway, PushToken } from './PushGateway';
+import type { PushGateway } from './PushGateway';
 
 export class DevicePushGateway implements PushGateway {
   constructor() {
@@ -33,14 +33,15 @@ export class DevicePushGateway implements PushGateway {
     return isGranted(response);
   }
 
-  async getToken(): Promise<PushToken> {
+  async getToken(): Promise<string> {
     // Settings restored from a backup reach this call without requestPermission.
     await createAndroidChannels();
-    return toPushToken(await Notifications.getDevicePushTokenAsync());
+    const { data } = await Notifications.getDevicePushTokenAsync();
+    return data;
   }
 
-  onToken(handler: (token: PushToken) => void) {
-    const subscription = Notifications.addPushTokenListener((token) => handler(toPushToken(token)));
+  onToken(handler: (token: string) => void) {
+    const subscription = Notifications.addPushTokenListener(({ data }) => handler(data));
     return () => subscription.remove();
   }
 
@@ -95,10 +96,6 @@ async function createAndroidChannels(): Promise<void> {
       }),
     ),
   );
-}
-
-function toPushToken({ type, data }: Notifications.DevicePushToken): PushToken {
-  return { token: String(data), platform: type === 'ios' ? 'IOS' : 'ANDROID' };
 }
 
 /** The collapse id is the notification's tag on Android and the request identifier on iOS. */
