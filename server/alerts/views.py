@@ -53,7 +53,7 @@ class CurrentDeviceView(APIView):
     )
     def patch(self, request: Request) -> Response:
         """Changes the given fields of the caller's registration."""
-        device = get_object_or_404(Device, user_id=request.user.pk)
+        device = self._get_device()
         serializer = DeviceSerializer(data=request.data, partial=True)
         serializer.is_valid(raise_exception=True)
         try:
@@ -65,8 +65,11 @@ class CurrentDeviceView(APIView):
     @extend_schema(operation_id="deleteDevice", responses={204: None, **UNAUTHORIZED, **THROTTLED})
     def delete(self, request: Request) -> Response:
         """Deletes the caller's registration and revokes its credentials."""
-        delete_devices(Device.objects.filter(user_id=request.user.pk))
+        delete_devices(Device.objects.filter(id=self._get_device().id))
         return Response(status=status.HTTP_204_NO_CONTENT)
+
+    def _get_device(self) -> Device:
+        return get_object_or_404(Device, user=self.request.user)
 
 
 @extend_schema_view(
