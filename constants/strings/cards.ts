@@ -12,7 +12,8 @@ export const cardStrings = {
   halfTime: 'Half-time',
   penalties: 'Penalties',
   live: (clock: string) => `Live · ${clock}`,
+  shootoutTally: (score: string) => `Shoot-out: ${score}`,
   shootoutResult: (winnerName: string, score: string) => `${winnerName} win ${score} on penalties`,
   predictionTitle: (score: string) => `I got ${score}`,
-  missed: 'Missed',
+  missed: (names: string) => `Missed: ${names}`,
 };

@@ -1,4 +1,5 @@
 export const squadStrings = {
+  title: 'Squad',
   positions: {
     GK: { singular: 'Goalkeeper', plural: 'Goalkeepers' },
     DF: { singular: 'Defender', plural: 'Defenders' },
@@ -12,6 +13,7 @@ export const squadStrings = {
   missingValue: '–',
   emptyTitle: 'No squad yet',
   emptyMessage: 'The players appear here once the squad is named.',
+  teamMissingTitle: 'This team isn’t in the tournament',
   playerMissingTitle: 'No profile for this player',
   playerMissingMessage: 'He isn’t in the current squad.',
   totalsHeading: 'This tournament',

@@ -1,6 +1,7 @@
 import { array, boolean, type InferType, number, object, string } from 'yup';
 
 import { FORMATIONS, STARTER_COUNT } from '@/constants/formations';
+import { lineupStrings } from '@/constants/strings/lineup';
 import type { Player } from '@/lib/api/types';
 import { findPlayer } from '@/lib/squad/players';
 import type { StoredValue } from '@/lib/storage/StateStore';
@@ -74,6 +75,11 @@ export function serializeSelection(selection: Selection): Pick<Lineup, 'formatio
   };
 }
 
+/** A draft's title can be blank. */
+export function getLineupTitle(lineup: Lineup): string {
+  return lineup.title.trim() || lineupStrings.defaultTitle(undefined);
+}
+
 export function listPlayerIds(lineup: Lineup): number[] {
   return lineup.slots.flatMap(({ playerId }) => playerId ?? []);
 }
@@ -85,6 +91,18 @@ function excludeLineup(lineups: readonly Lineup[], lineupId: string): Lineup[] {
 /** Each lineup in its latest form, drafts first. */
 export function listLineups({ saved, drafts }: LineupState): Lineup[] {
   return [...drafts, ...saved.filter(({ id }) => !drafts.some((draft) => draft.id === id))];
+}
+
+/** What "Pick your XI" reopens: the team's latest draft, or else its prediction for that match. */
+export function findLineupInProgress(
+  { drafts, predictions }: LineupState,
+  teamId: number,
+  nextMatchIndex: number,
+): Lineup | undefined {
+  const predictedLineups = predictions
+    .filter(({ matchIndex, deletedAt }) => matchIndex === nextMatchIndex && deletedAt === null)
+    .map(({ lineup }) => lineup);
+  return [...drafts, ...predictedLineups].find((lineup) => lineup.teamId === teamId);
 }
 
 export function storeDraft(state: LineupState, lineup: Lineup): LineupState {
@@ -115,7 +133,7 @@ export function deleteLineup(state: LineupState, lineupId: string, now: Date): L
     drafts: excludeLineup(state.drafts, lineupId),
     predictions: state.predictions.map((prediction) =>
       prediction.lineup.id === lineupId
-        ? { ...prediction, deletedAt: now.toISOString() }
+        ? { ...prediction, deletedAt: prediction.deletedAt ?? now.toISOString() }
         : prediction,
     ),
   };

@@ -1,5 +1,5 @@
 import { type Formation, FORMATIONS, POSITIONS, STARTER_COUNT } from '@/constants/formations';
-import type { MatchLineup, Player } from '@/lib/api/types';
+import type { MatchDetail, MatchEvent, MatchLineup, Player } from '@/lib/api/types';
 import { findPlayer } from '@/lib/squad/players';
 
 import { findCheapestAssignment } from './assignment';
@@ -14,6 +14,13 @@ export interface ArrangedSheet {
 
 const MAX_ROW_SIZE = 6;
 const FALLBACK_ROW_SIZE = 4;
+
+export function findSheet(
+  detail: MatchDetail | undefined,
+  teamId: number,
+): MatchLineup | undefined {
+  return detail?.lineups.find((sheet) => sheet.teamId === teamId);
+}
 
 /** Rows of "4-2-3-1", or rows of four when `formation` does not describe the outfield players. */
 function parseOutfieldRows(formation: string, outfieldCount: number): number[] {
@@ -42,7 +49,7 @@ export function arrangeSheet(sheet: MatchLineup, squad: readonly Player[]): Arra
   };
 }
 
-export function findClosestFormation(rowSizes: readonly number[]): Formation {
+function findClosestFormation(rowSizes: readonly number[]): Formation {
   const layouts = calculateSlotLayouts(rowSizes);
   const candidates = FORMATIONS.map((formation) => {
     const targetRowSizes = getRowSizes(formation);
@@ -61,4 +68,26 @@ export function findClosestFormation(rowSizes: readonly number[]): Formation {
 export function copySheet(sheet: MatchLineup, squad: readonly Player[]): Selection {
   const { rowSizes, players } = arrangeSheet(sheet, squad);
   return fitToFormation(players, rowSizes, findClosestFormation(rowSizes));
+}
+
+export type MatchMark = 'goal' | 'yellow' | 'red' | 'substituted';
+
+/** What the pitch shows beside a starter. A red card replaces a yellow one. */
+export function listMatchMarks(events: readonly MatchEvent[], playerId: number): MatchMark[] {
+  const eventTypes = events
+    .filter((event) => event.playerId === playerId && !event.isCancelled)
+    .map((event) => event.type);
+  const marks: MatchMark[] = [];
+  if (eventTypes.includes('GOAL') || eventTypes.includes('PENALTY_GOAL')) marks.push('goal');
+  if (eventTypes.includes('RED')) marks.push('red');
+  else if (eventTypes.includes('YELLOW')) marks.push('yellow');
+  if (events.some((event) => event.playerOffId === playerId)) marks.push('substituted');
+  return marks;
+}
+
+export function findEntrance(
+  events: readonly MatchEvent[],
+  playerId: number,
+): MatchEvent | undefined {
+  return events.find((event) => event.type === 'SUB' && event.playerId === playerId);
 }

@@ -1,4 +1,5 @@
 import { type Position, POSITIONS } from '@/constants/formations';
+import { lineupStrings } from '@/constants/strings/lineup';
 import type { Player } from '@/lib/api/types';
 
 export interface PositionGroup {
@@ -8,6 +9,14 @@ export interface PositionGroup {
 
 export function findPlayer(squad: readonly Player[], playerId: number | null): Player | null {
   return squad.find((player) => player.id === playerId) ?? null;
+}
+
+export function getShortName(player: Player | null): string {
+  return player?.shortName ?? lineupStrings.unknownPlayer;
+}
+
+export function listShortNames(squad: readonly Player[], playerIds: readonly number[]): string[] {
+  return playerIds.map((playerId) => getShortName(findPlayer(squad, playerId)));
 }
 
 /** One group for each of `positions` that has a player, in that order. */

@@ -1,4 +1,4 @@
-import { formatResultHeading } from '@/lib/cards/resultHeading';
+import { formatResultHeading, formatShootout } from '@/lib/cards/resultText';
 
 describe('formatResultHeading', () => {
   it.each([
@@ -11,5 +11,16 @@ describe('formatResultHeading', () => {
     [{ status: 'SUSPENDED', elapsed: 45 }, 'Suspended'],
   ])('words %j as %s', (state, expected) => {
     expect(formatResultHeading({ extra: null, homePens: null, ...state })).toBe(expected);
+  });
+});
+
+describe('formatShootout', () => {
+  it.each([
+    [{ homePens: null, awayPens: null, winnerTeamId: 1 }, null],
+    [{ homePens: 1, awayPens: 2, winnerTeamId: null }, 'Shoot-out: 1 – 2'],
+    [{ homePens: 5, awayPens: 4, winnerTeamId: 1 }, 'Germany win 5 – 4 on penalties'],
+    [{ homePens: 3, awayPens: 4, winnerTeamId: 2 }, 'Paraguay win 4 – 3 on penalties'],
+  ])('words %j as %s', (state, expected) => {
+    expect(formatShootout({ homeTeamId: 1, ...state }, 'Germany', 'Paraguay')).toBe(expected);
   });
 });

@@ -1,7 +1,7 @@
 import { cardStrings } from '@/constants/strings/cards';
 import { matchStrings } from '@/constants/strings/match';
 import type { Match } from '@/lib/api/types';
-import { formatMatchClock } from '@/lib/match/format';
+import { formatMatchClock, formatScore } from '@/lib/match/format';
 
 const { statuses } = matchStrings;
 
@@ -18,4 +18,14 @@ const HEADING_BY_CLOCK: Record<string, string> = {
 export function formatResultHeading(match: Match): string {
   const clock = formatMatchClock(match);
   return HEADING_BY_CLOCK[clock] ?? cardStrings.live(clock);
+}
+
+/** "Paraguay win 4 – 3 on penalties", the running tally during a shoot-out, or null without one. */
+export function formatShootout(match: Match, homeName: string, awayName: string): string | null {
+  const { homePens, awayPens, winnerTeamId } = match;
+  if (homePens === null) return null;
+  if (winnerTeamId === null) return cardStrings.shootoutTally(formatScore(homePens, awayPens));
+  return winnerTeamId === match.homeTeamId
+    ? cardStrings.shootoutResult(homeName, formatScore(homePens, awayPens))
+    : cardStrings.shootoutResult(awayName, formatScore(awayPens, homePens));
 }

@@ -1,0 +1,83 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { RootScreenProps } from '@/app/navigation/routes';
+import { DeleteLineupSheet } from '@/components/lineup/DeleteLineupSheet';
+import { SavedLineupCard } from '@/components/lineup/SavedLineupCard';
+import { Flag } from '@/components/team/Flag';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { lineupStrings } from '@/constants/strings/lineup';
+import { SCREEN_MARGIN } from '@/constants/tokens';
+import { ThemeProvider } from '@/contexts/ThemeContext';
+import { useTournament } from '@/contexts/TournamentContext';
+import { useFollowedTeam } from '@/hooks/useFollowState';
+import { useStoredValue } from '@/hooks/useStoredValue';
+import { type Lineup, listLineups, storedLineups } from '@/lib/lineup/storedLineups';
+
+export function SavedLineupsScreen({ navigation }: RootScreenProps<'SavedLineups'>) {
+  const { findTeam } = useTournament();
+  const followedTeam = useFollowedTeam();
+  const [state] = useStoredValue(storedLineups);
+  const [lineupToDelete, setLineupToDelete] = useState<Lineup>();
+  const lineups = listLineups(state);
+  const teamIds = new Set([followedTeam.id, ...lineups.map((lineup) => lineup.teamId)]);
+  const teams = [...teamIds]
+    .filter((teamId) => lineups.some((lineup) => lineup.teamId === teamId))
+    .flatMap((teamId) => findTeam(teamId) ?? []);
+
+  function openLineup(teamId: number, lineupId: string): void {
+    navigation.popTo('LineupBuilder', { teamId, lineupId });
+  }
+
+  const newLineupAction = {
+    label: lineupStrings.newLineup,
+    onPress: () => openLineup(followedTeam.id, randomUUID()),
+  };
+
+  return (
+    <Screen>
+      <StackHeader
+        title={lineupStrings.savedLineups}
+        trailing={lineups.length > 0 && <IconButton icon="add" {...newLineupAction} />}
+      />
+      <ScrollView contentContainerStyle={styles.content}>
+        {lineups.length === 0 && (
+          <EmptyState
+            icon="shirt-outline"
+            title={lineupStrings.noLineupsTitle}
+            message={lineupStrings.noLineupsMessage}
+            action={newLineupAction}
+          />
+        )}
+        {teams.map((team) => (
+          <ThemeProvider key={team.id} team={team}>
+            <SectionHeader title={team.name} trailing={<Flag team={team} size={22} />} />
+            {lineups
+              .filter((lineup) => lineup.teamId === team.id)
+              .map((lineup) => (
+                <SavedLineupCard
+                  key={lineup.id}
+                  lineup={lineup}
+                  isDraft={state.drafts.includes(lineup)}
+                  onOpen={() => openLineup(team.id, lineup.id)}
+                  onDelete={() => setLineupToDelete(lineup)}
+                />
+              ))}
+          </ThemeProvider>
+        ))}
+      </ScrollView>
+      {lineupToDelete && (
+        <DeleteLineupSheet lineup={lineupToDelete} onClose={() => setLineupToDelete(undefined)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
+});

@@ -1,0 +1,29 @@
+import { useTournament } from '@/contexts/TournamentContext';
+import type { Match, Team } from '@/lib/api/types';
+import { getNextMatchIndex } from '@/lib/lineup/prediction';
+import { getTeamPerspective } from '@/lib/match/outcome';
+import { involvesTeam } from '@/lib/match/status';
+
+export interface TeamSchedule {
+  /** By kick-off. */
+  teamMatches: Match[];
+  nextMatchIndex: number;
+  /** The most recent match that has started. */
+  lastMatch: Match | undefined;
+  nextMatch: Match | undefined;
+  findOpponent(match: Match | undefined): Team | undefined;
+}
+
+export function useTeamSchedule(teamId: number): TeamSchedule {
+  const { matches, findTeam } = useTournament();
+  const teamMatches = matches.filter((match) => involvesTeam(match, teamId));
+  const nextMatchIndex = getNextMatchIndex(teamMatches);
+  return {
+    teamMatches,
+    nextMatchIndex,
+    lastMatch: teamMatches[nextMatchIndex - 1],
+    nextMatch: teamMatches[nextMatchIndex],
+    findOpponent: (match) =>
+      match && findTeam(match[`${getTeamPerspective(match, teamId).opponentSide}TeamId`]),
+  };
+}
