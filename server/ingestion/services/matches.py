@@ -18,6 +18,7 @@ from ingestion.services.changes import ChangeLevel, assign_fields
 from ingestion.services.match_details import save_events, save_lineups, save_stats
 from ingestion.services.reports import (
     MatchReport,
+    complete_player_names,
     complete_teams,
     remove_other_teams,
     validate_teams,
@@ -72,7 +73,7 @@ def _apply_record(
     now: datetime,
 ) -> ChangeLevel:
     previous = _load_state(match, tracker)
-    events = remove_other_teams(detail.events, record, "events") if detail else None
+    events = detail and complete_player_names(remove_other_teams(detail.events, record, "events"))
     result = reconcile_match(previous, record, events, now)
     if result.is_discarded:
         logger.warning(

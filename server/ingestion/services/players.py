@@ -7,7 +7,7 @@ from django.db import transaction
 from django.utils.text import slugify
 
 from images.models import ImageKind, RemoteImage
-from images.services import register_image
+from images.services import register_images
 from ingestion.invalid_records import log_invalid_field
 from ingestion.records import Listing, PlayerRecord
 from ingestion.services.changes import ChangeLevel, assign_fields, propagate_change
@@ -39,7 +39,7 @@ def store_players(listing: Listing[PlayerRecord]) -> None:
     players = Player.objects.in_bulk()
     records = _remove_unknown_teams(listing.records, team_codes)
     photo_urls = [record.photo_url for record in records if record.photo_url]
-    photos = {url: register_image(url, ImageKind.PORTRAIT) for url in photo_urls}
+    photos = register_images(photo_urls, ImageKind.PORTRAIT)
 
     changed_players = []
     for record in records:

@@ -13,7 +13,7 @@ from ingestion.records import (
     MatchRecord,
     StatsRecord,
 )
-from tournament.models import Match, Stage
+from tournament.models import Match, Player, Stage
 
 TeamRecord = TypeVar("TeamRecord", EventRecord, StatsRecord, LineupRecord)
 
@@ -77,3 +77,20 @@ def remove_other_teams(
         if isinstance(record, EventRecord):
             invalid_ids.add(record.id)
     return Listing(tuple(records), frozenset(invalid_ids))
+
+
+def complete_player_names(events: Listing[EventRecord]) -> Listing[EventRecord]:
+    """Take the name from the squad where an event identifies its player only by id."""
+    player_ids = [event.player_id for event in events.records if _lacks_name(event)]
+    names: dict[int | None, str] = dict(
+        Player.objects.filter(id__in=player_ids).values_list("id", "name")
+    )
+    records = tuple(
+        replace(event, player_name=names.get(event.player_id, "")) if _lacks_name(event) else event
+        for event in events.records
+    )
+    return replace(events, records=records)
+
+
+def _lacks_name(event: EventRecord) -> bool:
+    return event.player_id is not None and not event.player_name

@@ -1,8 +1,8 @@
 """Conditional GET requests, bounded in time and size."""
 
-import time
 from dataclasses import dataclass
 from datetime import timedelta
+from time import monotonic
 
 import httpx
 from django.utils import timezone
@@ -35,7 +35,7 @@ class SourceHttpClient:
         cached_reply = self._replies_by_path.get(path)
         # Last-Modified is not used: its one-second resolution can hide a change.
         headers = {"If-None-Match": cached_reply.etag} if cached_reply else {}
-        deadline = time.monotonic() + TIMEOUT_SECONDS
+        deadline = monotonic() + TIMEOUT_SECONDS
         try:
             with self._client.stream("GET", path, headers=headers) as response:
                 body = _read_body(response, path, deadline)
@@ -70,6 +70,6 @@ def _read_body(response: httpx.Response, path: str, deadline: float) -> bytes:
         if len(body) > MAX_REPLY_BYTES:
             raise SourceError(f"GET {path} returned more than {MAX_REPLY_BYTES} bytes")
         # httpx restarts its timeout with every chunk, so it never ends a slow-drip reply.
-        if time.monotonic() > deadline:
+        if monotonic() > deadline:
             raise SourceError(f"GET {path} took longer than {TIMEOUT_SECONDS} seconds")
     return bytes(body)
