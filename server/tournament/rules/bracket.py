@@ -70,8 +70,8 @@ def _decide_match(tournament: Tournament, match: KnockoutMatch, team_ids: TeamId
     if None in team_ids or match.winner_team_id not in team_ids:
         return None, None
     winner_id, loser_id = team_ids if match.winner_team_id == team_ids[0] else team_ids[::-1]
-    for team_id, is_winner in ((loser_id, True), (winner_id, False)):
-        destination = find_next_match(tournament, match.id, is_winner=is_winner)
-        if destination and team_id in destination[0].confirmed_team_ids:
+    for is_winner, unexpected_id in ((True, loser_id), (False, winner_id)):
+        entry = find_next_match(tournament, match.id, is_winner=is_winner)
+        if entry and set(entry[0].confirmed_team_ids) & set(team_ids) == {unexpected_id}:
             return loser_id, winner_id
     return winner_id, loser_id

@@ -40,7 +40,7 @@ class Condition:
 
 @dataclass(frozen=True)
 class Forecast:
-    """Each condition is sufficient, not necessary. `other_cases` meet neither `through` nor `out`."""
+    """A condition is sufficient, not necessary. `other_cases` meet neither `through` nor `out`."""
 
     outcome: Outcome
     other_matches: list[GroupMatch]

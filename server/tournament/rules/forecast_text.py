@@ -1,7 +1,7 @@
 """A forecast in a fan's words."""
 
 from collections import defaultdict
-from collections.abc import Mapping
+from collections.abc import Mapping, Set
 from math import inf
 
 from tournament.rules.forecast import Condition, Forecast
@@ -41,20 +41,23 @@ def format_forecast(forecast: Forecast, team_names: Mapping[int, str]) -> str:
             return f"Through, and top of the group {format_condition(forecast.group_win)}"
         return THROUGH_TEXTS.get(forecast.ranks, "Through")
 
-    sentences = []
-    if forecast.through:
-        sentences.append(f"Through {format_condition(forecast.through)}")
-    if forecast.through and _collect_other_verdicts(forecast) == set():
-        return f"{sentences[0]}. Otherwise out"
-    if forecast.out:
-        sentences.append(f"Out {format_condition(forecast.out)}")
-    remainder = _format_other_cases(forecast)
-    sentences.append(f"Otherwise {remainder}" if sentences else remainder.capitalize())
-    return ". ".join(sentences)
+    other_verdicts = {verdict for case in forecast.other_cases for verdict in case.verdicts}
+    through = f"Through {format_condition(forecast.through)}" if forecast.through else None
+    out = f"Out {format_condition(forecast.out)}" if forecast.out else None
+    if Verdict.THROUGH not in forecast.verdicts:
+        sentences = [_capitalise(_format_open_result(forecast, forecast.verdicts, team_names)), out]
+    elif other_verdicts <= {Verdict.OUT}:
+        sentences = [through, "Otherwise out"]
+    elif other_verdicts == {Verdict.THROUGH}:
+        sentences = [out, "Otherwise through"]
+    else:
+        text = _format_open_result(forecast, other_verdicts, team_names)
+        sentences = [through, out, f"Otherwise {text}" if through or out else _capitalise(text)]
+    return ". ".join(filter(None, sentences))
 
 
-def _collect_other_verdicts(forecast: Forecast) -> set[Verdict]:
-    return {verdict for case in forecast.other_cases for verdict in case.verdicts}
+def join_words(words: list[str]) -> str:
+    return " and ".join(filter(None, [", ".join(words[:-1]), words[-1]]))
 
 
 def _format_margin(outcome: Outcome, margin: Bounds) -> str:
@@ -66,27 +69,36 @@ def _format_margin(outcome: Outcome, margin: Bounds) -> str:
     return f"we {verb} by no more than {margin.high}"
 
 
-def _format_other_cases(forecast: Forecast) -> str:
-    verdicts = _collect_other_verdicts(forecast)
-    if verdicts == {Verdict.OUT}:
-        return "out"
-    if verdicts == {Verdict.THROUGH}:
-        return "through"
-    if verdicts == {Verdict.DEPENDS}:
-        return "third: it then depends on other groups"
-    factor = _format_deciding_factor(forecast)
+def _format_open_result(
+    forecast: Forecast, verdicts: Set[Verdict], team_names: Mapping[int, str]
+) -> str:
+    """Describe the cases that no condition covers. `verdicts` sets the best and worst result."""
+    factors = _list_deciding_factors(forecast, team_names)
     if Verdict.THROUGH not in verdicts:
-        return f"third at best: it then depends on {factor} and other groups"
+        rank = "third at best" if Verdict.OUT in verdicts else "third"
+        return f"{rank}: it then depends on {join_words([*factors, 'other groups'])}"
     if Verdict.DEPENDS in verdicts:
-        return f"it depends on {factor}, and perhaps on other groups"
-    return f"it depends on {factor}"
+        factors.append("perhaps other groups")
+    return f"it depends on {join_words(factors)}"
 
 
-def _format_deciding_factor(forecast: Forecast) -> str:
+def _list_deciding_factors(forecast: Forecast, team_names: Mapping[int, str]) -> list[str]:
+    """Return what, inside the group, separates the cases that no condition covers."""
+    cases = forecast.other_cases
+    if all(case.verdicts == {Verdict.DEPENDS} for case in cases):
+        return []
     if len(forecast.other_matches) > 1:
-        return "the group's other results"
-    verdict_sets = defaultdict(set)
-    for case in forecast.other_cases:
+        return ["the group's other results"]
+    verdict_sets: defaultdict[Outcome | None, set[frozenset[Verdict]]] = defaultdict(set)
+    for case in cases:
         verdict_sets[case.other_outcome].add(case.verdicts)
+    factors = []
+    if len({frozenset(sets) for sets in verdict_sets.values()}) > 1:
+        factors.append(" v ".join(team_names[id_] for id_ in forecast.other_matches[0].team_ids))
     margins_matter = any(len(sets) > 1 for sets in verdict_sets.values())
-    return "goal margins" if margins_matter else "goals scored"
+    return [*factors, "goal margins" if margins_matter else "tie-breaks"]
+
+
+def _capitalise(text: str) -> str:
+    # str.capitalize would lower the case of team names.
+    return text[0].upper() + text[1:]

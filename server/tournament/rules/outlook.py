@@ -1,7 +1,7 @@
 """The answer to "What do we need?"."""
 
 from tournament.rules.forecast import forecast_outcome
-from tournament.rules.forecast_text import format_forecast
+from tournament.rules.forecast_text import format_forecast, join_words
 from tournament.rules.inputs import Group
 from tournament.rules.journey_types import (
     LastMatchOutlook,
@@ -15,6 +15,8 @@ from tournament.rules.progress import Progress
 from tournament.rules.qualification import combine_verdicts
 from tournament.rules.slots import THIRD_RANK
 from tournament.rules.tables import QUALIFYING_THIRD_COUNT
+
+MAX_NAMED_GROUP_COUNT = 4
 
 
 def build_outlook(progress: Progress, team_id: int) -> Outlook | None:
@@ -54,8 +56,10 @@ def _build_third_place_outlook(progress: Progress, group: str) -> ThirdPlaceOutl
 def _format_requirement(required_count: int, groups: list[str]) -> str:
     if len(groups) == 1:
         subject = f"Group {groups[0]}"
+    elif len(groups) <= MAX_NAMED_GROUP_COUNT:
+        subject = f"Groups {join_words(groups)}"
     else:
-        subject = f"Groups {', '.join(groups[:-1])} and {groups[-1]}"
+        subject = f"{len(groups)} unfinished groups"
     if required_count < len(groups):
         subject = f"{required_count} of {subject}"
     verb = "ends" if required_count == 1 else "end"

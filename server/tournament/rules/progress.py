@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 from tournament.rules.bracket import Pairing, resolve_bracket
-from tournament.rules.inputs import Tournament
+from tournament.rules.inputs import THIRD_PLACE_MATCH, Tournament
 from tournament.rules.journey_types import Verdict
 from tournament.rules.qualification import Certainty, determine_certainty
 from tournament.rules.slots import find_confirmed_ranks
@@ -25,7 +25,7 @@ class Progress:
         pairings = [pairing for pairing in self.bracket.values() if team_id in pairing.team_ids]
         if not pairings:
             return self.certainty.verdicts[team_id] is Verdict.OUT
-        return any(pairing.loser_id == team_id for pairing in pairings)
+        return pairings[-1].loser_id == team_id or pairings[-1].match.stage == THIRD_PLACE_MATCH
 
 
 def calculate_progress(tournament: Tournament) -> Progress:

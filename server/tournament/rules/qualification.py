@@ -76,14 +76,14 @@ def combine_verdicts(verdicts: frozenset[Verdict]) -> Verdict:
 
 def determine_certainty(tournament: Tournament) -> Certainty:
     """Memoised on the finished results and the confirmed pairings, so a live goal costs nothing."""
-    return _determine_certainty(
+    return calculate_certainty(
         tuple(map(keep_finished_results, tournament.groups)),
         frozenset(find_confirmed_ranks(tournament).items()),
     )
 
 
 @lru_cache(maxsize=4)
-def _determine_certainty(
+def calculate_certainty(
     groups: tuple[Group, ...], confirmed_rank_items: frozenset[tuple[int, int]]
 ) -> Certainty:
     confirmed_ranks = dict(confirmed_rank_items)

@@ -5,7 +5,7 @@ also include an order that no single score gives.
 """
 
 from collections.abc import Iterator
-from itertools import product
+from itertools import permutations, product
 from math import inf
 from typing import NamedTuple
 
@@ -61,16 +61,19 @@ def calculate_rank_ranges(
 ) -> dict[int, range]:
     """Return the official ranks that each team can have, by team id."""
     points = {team.id: count_points(scores, team.id) for team in teams}
-    ranges = {}
-    for team in teams:
-        tied_ids = {team_id for team_id in points if points[team_id] == points[team.id]}
-        best_rank = worst_rank = 1 + sum(value > points[team.id] for value in points.values())
-        for rival in teams:
-            if rival.id != team.id and rival.id in tied_ids:
-                best_rank += not _can_win_tie(team, rival, tied_ids, scores)
-                worst_rank += _can_win_tie(rival, team, tied_ids, scores)
-        ranges[team.id] = range(best_rank, worst_rank + 1)
-    return ranges
+    best_ranks = dict.fromkeys(points, 1)
+    worst_ranks = dict.fromkeys(points, 1)
+    for team, rival in permutations(teams, 2):
+        if points[team.id] == points[rival.id]:
+            tied_ids = {team_id for team_id in points if points[team_id] == points[team.id]}
+            can_rank_higher = _can_win_tie(team, rival, tied_ids, scores)
+        else:
+            can_rank_higher = points[team.id] > points[rival.id]
+        if can_rank_higher:
+            worst_ranks[rival.id] += 1
+        else:
+            best_ranks[team.id] += 1
+    return {team_id: range(best_ranks[team_id], worst_ranks[team_id] + 1) for team_id in points}
 
 
 def _can_win_tie(

@@ -18,7 +18,7 @@ from tournament.serializers.outlook import OutlookSerializer
 class JourneyStageSerializer(serializers.Serializer[JourneyStage]):
     stage = serializers.ChoiceField(Stage.choices)
     state = serializers.ChoiceField(
-        StageState,
+        list(StageState),
         help_text="ELIMINATED marks the stage in which the team went out, and UNREACHED each "
         "later one. Every stage of the champions is PASSED.",
     )
@@ -28,11 +28,11 @@ class JourneyStepSerializer(serializers.Serializer[JourneyStep]):
     matchId = serializers.IntegerField(source="match_id")
     stage = serializers.ChoiceField(Stage.choices)
     state = serializers.ChoiceField(
-        StepState,
+        list(StepState),
         help_text="NEXT is the team's first unfinished match, whether in progress or not. "
         "A FUTURE knockout step applies only if the team wins the steps before it.",
     )
-    side = serializers.ChoiceField(Side, help_text="The team's side of the match.")
+    side = serializers.ChoiceField(list(Side), help_text="The team's side of the match.")
     opponentTeamId = serializers.IntegerField(source="opponent_team_id", allow_null=True)
     opponentPlaceholder = serializers.CharField(
         source="opponent_placeholder",
@@ -45,7 +45,7 @@ class JourneyStepSerializer(serializers.Serializer[JourneyStep]):
         help_text="The round of 32 opponent as the tables stand, while opponentTeamId is null.",
     )
     outcome = serializers.ChoiceField(
-        Outcome,
+        list(Outcome),
         allow_null=True,
         help_text="Null until the match is finished. A shoot-out counts as WIN or LOSS.",
     )
@@ -77,7 +77,7 @@ class JourneySerializer(serializers.Serializer[Journey]):
     version = serializers.SerializerMethodField(help_text="The tournament version.")
     teamId = serializers.IntegerField(source="team_id")
     status = serializers.ChoiceField(
-        JourneyStatus,
+        list(JourneyStatus),
         help_text="NOT_STARTED: the team's first match has not kicked off. "
         "GROUP_STAGE: it has a group match left and is not out; it may be through already. "
         "WAITING: it has played its group matches and depends on other results. "

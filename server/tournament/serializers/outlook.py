@@ -11,9 +11,9 @@ from tournament.rules.journey_types import (
 
 
 class OutlookScenarioSerializer(serializers.Serializer[OutlookScenario]):
-    outcome = serializers.ChoiceField(Outcome)
+    outcome = serializers.ChoiceField(list(Outcome))
     verdict = serializers.ChoiceField(
-        Verdict, help_text="THROUGH and OUT hold for every score of every remaining match."
+        list(Verdict), help_text="THROUGH and OUT hold for every score of every remaining match."
     )
     text = serializers.CharField(
         help_text="Display text of one to three sentences, with no final full stop: "
