@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 
@@ -13,6 +13,13 @@ import { Stack } from '../stack/Stack';
 
 // A phone on the same network must reach the API and the relay stub.
 const BIND_ADDRESS = '0.0.0.0';
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+
+interface Ports {
+  apiPort: number;
+  stubPort: number;
+  appPort: number;
+}
 
 function readCheckpoint(): Checkpoint {
   const { values } = parseArgs({
@@ -39,60 +46,57 @@ async function readFreePort(variableName: string, defaultPort: number): Promise<
   }
 }
 
-async function main(): Promise<void> {
-  const checkpoint = readCheckpoint();
-  const apiPort = await readFreePort('API_PORT', 8000);
-  const stubPort = await readFreePort('STUB_PORT', 8001);
-  const appPort = await readFreePort('APP_PORT', 8081);
-  const stack = new Stack({
-    checkpoint,
-    databaseUrl: getDatabaseUrl(),
-    bindAddress: BIND_ADDRESS,
-    apiPort,
-    stubPort,
-    stubArguments: [],
-    writeLog: console.log,
+function startExpo({ apiPort, stubPort, appPort }: Ports): ChildProcess {
+  return spawn(expoPath, ['start', devDirectory, `--port=${appPort}`], {
+    stdio: 'inherit',
+    env: {
+      ...expoEnvironment,
+      EXPO_PUBLIC_API_URL: `http://localhost:${apiPort}`,
+      EXPO_PUBLIC_STUB_URL: `http://localhost:${stubPort}`,
+    },
   });
-  const interruption = Promise.race(
-    ['SIGINT', 'SIGTERM', 'SIGHUP'].map((signal) => once(process, signal)),
-  );
+}
 
-  try {
-    const hasStarted = await Promise.race([
-      stack.start().then(() => true),
-      interruption.then(() => false),
-    ]);
-    if (!hasStarted) {
-      return;
-    }
-    console.log(`
+function printAddresses(checkpoint: Checkpoint, { apiPort, stubPort, appPort }: Ports): void {
+  console.log(`
 Pennant is replaying "${checkpoint}". Ctrl-C stops everything.
   App    http://localhost:${appPort} (on a phone, open Expo's address below)
   API    http://localhost:${apiPort}/api/v1/tournament
   Stubs  http://localhost:${stubPort}/source/matches
 `);
-    const expo = spawn(expoPath, ['start', devDirectory, `--port=${appPort}`], {
-      stdio: 'inherit',
-      env: {
-        ...expoEnvironment,
-        EXPO_PUBLIC_API_URL: `http://localhost:${apiPort}`,
-        EXPO_PUBLIC_STUB_URL: `http://localhost:${stubPort}`,
-      },
-    });
+}
+
+async function main(): Promise<void> {
+  const checkpoint = readCheckpoint();
+  const ports: Ports = {
+    apiPort: await readFreePort('API_PORT', 8000),
+    stubPort: await readFreePort('STUB_PORT', 8001),
+    appPort: await readFreePort('APP_PORT', 8081),
+  };
+  const stack = new Stack({
+    ...ports,
+    checkpoint,
+    databaseUrl: getDatabaseUrl(),
+    bindAddress: BIND_ADDRESS,
+    writeLog: console.log,
+  });
+  let expo: ChildProcess | undefined;
+
+  async function runUntilExit(): Promise<void> {
+    await stack.start();
+    await stack.control.resumeClock();
+    printAddresses(checkpoint, ports);
+    expo = startExpo(ports);
     // The schedule's first pass is 30 s away. A failure is already in the log, and is retried then.
     stack.runJobs('fetch_images').catch(() => undefined);
+    const [exitCode] = await once(expo, 'exit', { signal: stack.failureSignal });
+    process.exitCode = exitCode;
+  }
 
-    await Promise.race([
-      interruption,
-      once(expo, 'exit').then(([exitCode]) => (process.exitCode = exitCode)),
-      once(stack.failureSignal, 'abort').then(() => {
-        console.error(String(stack.failureSignal.reason).split('\n')[0]);
-        process.exitCode = 1;
-      }),
-    ]);
-    await stopProcess(expo);
+  try {
+    await Promise.race([...STOP_SIGNALS.map((signal) => once(process, signal)), runUntilExit()]);
   } finally {
-    await stack.stop();
+    await Promise.all([expo && stopProcess(expo), stack.stop()]);
   }
 }
 

@@ -4,11 +4,12 @@ import { createInterface } from 'node:readline';
 
 import { pythonPath, rootDirectory, serverDirectory } from './paths';
 
-const STOP_TIMEOUT_MS = 5000;
+const STOP_TIMEOUT_MS = 2000;
 const RETAINED_LINE_COUNT = 30;
 
 /** Python processes that share one environment and stop together. */
 export class ProcessGroup {
+  private isStopping = false;
   private readonly children = new Set<ChildProcess>();
   private readonly failureController = new AbortController();
   /** Aborts, with an error that holds the last output, when a service exits. */
@@ -21,6 +22,9 @@ export class ProcessGroup {
 
   /** Runs `python -m <moduleArguments>` to its end, and rejects with its output if it fails. */
   async runModule(name: string, moduleArguments: string[]): Promise<void> {
+    if (this.isStopping) {
+      throw new Error(`${name} cannot start after stop()`);
+    }
     const child = spawn(pythonPath, ['-m', ...moduleArguments], {
       cwd: serverDirectory,
       env: { ...this.environment, PYTHONPATH: rootDirectory },
@@ -31,7 +35,9 @@ export class ProcessGroup {
       createInterface({ input }).on('line', (line) => {
         lines.push(line);
         lines.splice(0, lines.length - RETAINED_LINE_COUNT);
-        this.writeLog(`[${name}] ${line}`);
+        if (!this.isStopping) {
+          this.writeLog(`[${name}] ${line}`);
+        }
       });
     }
     this.children.add(child);
@@ -50,6 +56,7 @@ export class ProcessGroup {
   }
 
   async stop(): Promise<void> {
+    this.isStopping = true;
     await Promise.all([...this.children].map(stopProcess));
   }
 }

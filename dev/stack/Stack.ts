@@ -17,7 +17,8 @@ export interface StackOptions {
   bindAddress: string;
   apiPort: number;
   stubPort: number;
-  stubArguments: string[];
+  /** Default: every team. */
+  portraitTeamIds?: number[];
   writeLog: (line: string) => void;
 }
 
@@ -52,7 +53,7 @@ export class Stack {
     this.failureSignal = this.processes.failureSignal;
   }
 
-  /** Resolves when the API serves the checkpoint's results and news. */
+  /** Resolves when the API serves the checkpoint's results and news. The replay is paused. */
   async start(): Promise<void> {
     runStorageAction('reset', this.environment);
     this.startStubs();
@@ -85,13 +86,14 @@ export class Stack {
   }
 
   private startStubs(): void {
-    const { bindAddress, checkpoint, stubArguments, stubPort } = this.options;
+    const { bindAddress, checkpoint, portraitTeamIds, stubPort } = this.options;
     this.processes.startService('stubs', [
       'dev.stubs',
       `--host=${bindAddress}`,
       `--port=${stubPort}`,
       `--checkpoint=${checkpoint}`,
-      ...stubArguments,
+      '--paused',
+      ...(portraitTeamIds ? ['--portrait-team-ids', ...portraitTeamIds.map(String)] : []),
     ]);
   }
 

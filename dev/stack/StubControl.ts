@@ -37,6 +37,10 @@ export class StubControl {
     await this.sendRequest('advance', { minutes });
   }
 
+  async resumeClock(): Promise<void> {
+    await this.sendRequest('pause', { isPaused: false });
+  }
+
   async setFault(
     service: 'source' | 'relay' | 'feeds',
     fault: 'hang' | 'error' | 'empty' | null,

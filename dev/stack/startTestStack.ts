@@ -9,7 +9,7 @@ import { Stack } from './Stack';
 // Bosnia and Herzegovina, Brazil, Scotland, Spain, Argentina, England.
 const PORTRAIT_TEAM_IDS = [6, 9, 12, 29, 37, 45];
 
-/** Starts a stack on loopback with its own database, free ports and a paused replay clock. */
+/** Starts a stack on loopback with its own database and free ports. */
 export async function startTestStack(
   checkpoint: Checkpoint,
   writeLog: (line: string) => void,
@@ -22,7 +22,7 @@ export async function startTestStack(
     bindAddress: '127.0.0.1',
     apiPort: await findFreePort(),
     stubPort: await findFreePort(),
-    stubArguments: ['--paused', '--portrait-team-ids', ...PORTRAIT_TEAM_IDS.map(String)],
+    portraitTeamIds: PORTRAIT_TEAM_IDS,
     writeLog,
   });
   try {
