@@ -1,0 +1,22 @@
+export const homeStrings = {
+  next: 'Next',
+  live: 'Live',
+  latestResult: 'Latest result',
+  openingMatch: 'Opening match',
+  kickoffDue: 'Soon',
+  countdown: {
+    days: (days: number, hours: number) => `${days}d ${hours}h`,
+    hours: (hours: number, minutes: number) => `${hours}h ${minutes}m`,
+    minutes: (minutes: number) => `${minutes} min`,
+  },
+  margins: { ahead: 'Leading', level: 'Level', behind: 'Behind' },
+  waitingLabel: 'Group matches played',
+  waitingDetail: 'The eight best third-placed teams go through.',
+  undecidedTitle: 'Opponent to be decided',
+  undecidedDetail: 'The other groups settle who, where and when.',
+  championsLabel: '2026 winners',
+  championsTitle: 'Champions',
+  overLabel: 'Tournament over',
+  overTitle: (teamName: string) => `${teamName} are champions`,
+  finalWon: (opponentName: string) => `They beat ${opponentName} in the final`,
+};

@@ -1,0 +1,16 @@
+import type { Match } from '@/lib/api/types';
+import { involvesTeam, isFinished } from '@/lib/match/status';
+
+/** The team's first unfinished match, whether it is in progress or not. */
+export function findCurrentMatch(matches: readonly Match[], teamId: number): Match | undefined {
+  return matches.find((match) => involvesTeam(match, teamId) && !isFinished(match));
+}
+
+export function findLatestResult(matches: readonly Match[], teamId: number): Match | undefined {
+  return matches.filter((match) => involvesTeam(match, teamId) && isFinished(match)).at(-1);
+}
+
+/** The final, once it has a winner. */
+export function findDecidedFinal(matches: readonly Match[]): Match | undefined {
+  return matches.find((match) => match.stage === 'FINAL' && match.winnerTeamId !== null);
+}
