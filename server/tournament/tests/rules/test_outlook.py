@@ -21,7 +21,7 @@ CLEAR_LEADER = "A 1-0 B, C 1-0 D, A 1-0 C, B 1-0 D"
 TWO_LEADERS = "A 1-1 B, C 0-0 D, A 1-0 C, B 1-0 D"
 TWO_WINNERS = "A 1-0 B, D 1-0 C, A 1-0 C, D 1-0 B"
 LEADER_AND_DRAWS = "A 1-0 B, C 0-0 D, A 1-0 C, B 0-0 D"
-# The third has 4 points.
+# The third has 4 points and a goal difference of +19.
 STRONG_THIRDS = "A 1-0 B, A 1-0 C, A 1-0 D, B 0-0 C, B 30-0 D, C 20-0 D"
 
 
@@ -97,14 +97,38 @@ def test_scenario_states_what_the_outcome_means(
     assert (scenario.verdict, scenario.text) == (expected_verdict, expected_text)
 
 
-def test_scenario_is_through_or_out_when_third_place_cannot_qualify():
+@pytest.mark.parametrize(
+    ("results", "team_id", "outcome", "expected_text"),
+    [
+        (LEADER_AND_DRAWS, D, DRAW, "Through if B and C draw. Otherwise out"),
+        (
+            "A 3-0 B, C 0-0 D, A 0-0 C, B 3-1 D",
+            A,
+            LOSS,
+            "Out if B and C don't draw, or if we lose by 5 or more. Otherwise through",
+        ),
+        (
+            "A 3-0 B, C 0-0 D, A 2-1 C, B 3-0 D",
+            D,
+            WIN,
+            "Out if we win by no more than 2. Otherwise it depends on B v C and goal margins",
+        ),
+        (
+            "A 1-1 B, C 0-0 D, A 0-0 C, B 3-0 D",
+            A,
+            DRAW,
+            "Through if B beat C. Out if C beat B. Otherwise it depends on tie-breaks",
+        ),
+    ],
+)
+def test_scenario_omits_other_groups_when_third_place_cannot_qualify(
+    results, team_id, outcome, expected_text
+):
     other_results = {}
     for name in "BCDEFGHI":
         other_results |= parse_results(name, STRONG_THIRDS)
 
-    scenario = get_scenario(D, DRAW, LEADER_AND_DRAWS, other_results)
-
-    assert scenario.text == "Through if B and C draw. Otherwise out"
+    assert get_scenario(team_id, outcome, results, other_results).text == expected_text
 
 
 def test_scenario_states_margin_that_overturns_a_goal_difference():
