@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { journeyStrings } from '@/constants/strings/journey';
-import { CARD_RADIUS, NEAR_BLACK } from '@/constants/tokens';
+import { basePalettes, CARD_RADIUS } from '@/constants/tokens';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 
-/** Dark in both themes, because it sits on a hero. */
-export function KnockedOutBanner() {
+/** Dark in both themes, so that it stands out on any hero. */
+export function KnockedOutBanner({ style }: { style?: StyleProp<ViewStyle> }) {
   const navigation = useNavigation();
   return (
     <ThemeProvider scheme="dark">
@@ -17,7 +17,7 @@ export function KnockedOutBanner() {
         aria-label={journeyStrings.knockedOutBanner}
         onPress={() => navigation.navigate('SwitchNation')}
         pressedScale={0.98}
-        style={styles.banner}
+        style={[styles.banner, style]}
       >
         <Icon name="flag" size={18} />
         <Text variant="bodyStrong" style={styles.text}>
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 8,
     borderRadius: CARD_RADIUS,
-    backgroundColor: NEAR_BLACK,
+    backgroundColor: basePalettes.dark.surface,
   },
   text: { flex: 1 },
 });

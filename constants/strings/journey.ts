@@ -40,21 +40,15 @@ export const journeyStrings = {
   winsFromTitle: (winCount: number) => `${WIN_COUNTS[winCount - 1]} from the title`,
   points: (points: number) => (points === 1 ? '1 pt' : `${points} pts`),
   wonBy: (teamName: string) => `Won by ${teamName}`,
-  notReached: 'Not reached',
   versus: (opponentName: string) => `v ${opponentName}`,
   spokenVersus: (opponentName: string) => `versus ${opponentName}`,
   spokenScore: (goals: number, opponentGoals: number) => `${goals} to ${opponentGoals}`,
   asItStands: 'As it stands',
   projectedOpponent: (teamName: string) => `${teamName}, as it stands`,
-  finishAt: (rank: number) => `Finish ${formatRank(rank)}`,
   ifFinishing: (rank: number) => `If they finish ${RANK_WORDS[rank - 1]}`,
-  routeNotes: {
-    impossible: 'This route is no longer possible.',
-    current: 'The route from their place in the table right now.',
-    alternative: 'The route that this place in the group leads to.',
-    variable: (matchCount: number) =>
-      `Third place can lead to ${matchCount} different matches, depending on the other groups.`,
-  },
+  impossibleRoute: (rank: number) => `They can no longer go through in ${RANK_WORDS[rank - 1]}.`,
+  variableRoute: (matchCount: number) =>
+    `Third place can lead to ${matchCount} different matches, depending on other groups.`,
   outlook: {
     title: 'What do we need?',
     outcomes: { WIN: 'Win', DRAW: 'Draw', LOSS: 'Lose' },

@@ -1,7 +1,9 @@
 import { homeStrings } from '@/constants/strings/home';
 import { journeyStrings } from '@/constants/strings/journey';
 import { matchStrings } from '@/constants/strings/match';
-import type { Journey, Team } from '@/lib/api/types';
+import type { Journey, Standing, Team } from '@/lib/api/types';
+
+import type { ProjectedRoute } from './types';
 
 const MINUTE_MS = 60_000;
 
@@ -43,4 +45,18 @@ export function formatCountdown(remainingMs: number): string {
   if (days > 0) return homeStrings.countdown.days(days, hours % 24);
   if (hours > 0) return homeStrings.countdown.hours(hours, minutes % 60);
   return minutes > 0 ? homeStrings.countdown.minutes(minutes) : homeStrings.kickoffDue;
+}
+
+/** "Group H · 1st · 7 pts", or "Group H" until the team has played. */
+export function formatGroupSummary(group: string, standing: Standing | undefined): string {
+  const groupName = matchStrings.groupName(group);
+  if (!standing?.played) return groupName;
+  const rank = journeyStrings.formatRank(standing.officialRank);
+  return `${groupName} · ${rank} · ${journeyStrings.points(standing.points)}`;
+}
+
+export function formatRouteNote(route: ProjectedRoute): string | undefined {
+  if (!route.isPossible) return journeyStrings.impossibleRoute(route.groupRank);
+  const matchCount = route.possibleMatchIds.length;
+  return matchCount > 1 ? journeyStrings.variableRoute(matchCount) : undefined;
 }

@@ -1,0 +1,20 @@
+import { useWindowDimensions } from 'react-native';
+
+export const MAX_CHART_FONT_SCALE = 1.3;
+/** Screen widths per unit of font scale. */
+const MIN_REGULAR_WIDTH = 375;
+const MIN_COMPACT_WIDTH = 295;
+
+export interface ChartLayout {
+  /** The font scale that tables and bracket cards follow. */
+  scale: number;
+  /** Compact has smaller names. Narrow has no room for a name beside its figures. */
+  density: 'regular' | 'compact' | 'narrow';
+}
+
+export function useChartLayout(): ChartLayout {
+  const { width, fontScale } = useWindowDimensions();
+  const scale = Math.min(Math.max(fontScale, 1), MAX_CHART_FONT_SCALE);
+  if (width / scale >= MIN_REGULAR_WIDTH) return { scale, density: 'regular' };
+  return { scale, density: width / scale >= MIN_COMPACT_WIDTH ? 'compact' : 'narrow' };
+}
