@@ -38,7 +38,7 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: NIGHT_BLUE },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: AMBER }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: AMBER, defaultChannel: 'GOAL' }],
     [
       'expo-calendar',
       {

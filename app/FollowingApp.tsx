@@ -1,6 +1,7 @@
 import { AlertBanner } from '@/components/alerts/AlertBanner';
 import { AlertsProvider } from '@/components/alerts/AlertsProvider';
 import { CalendarSync } from '@/components/calendar/CalendarSync';
+import { SquadPrefetcher } from '@/components/squad/SquadPrefetcher';
 import { useAdSettingsSync } from '@/hooks/ads/useAdSettingsSync';
 
 import { RootNavigator } from './navigation/RootNavigator';
@@ -13,6 +14,7 @@ export function FollowingApp() {
       <RootNavigator />
       <AlertBanner />
       <CalendarSync />
+      <SquadPrefetcher />
     </AlertsProvider>
   );
 }

@@ -8,8 +8,10 @@ import { App } from '@/app/App';
 import { DeviceNetworkGateway } from '@/gateways/network/DeviceNetworkGateway';
 import { DeviceShareGateway } from '@/gateways/share/DeviceShareGateway';
 
+import { applyPreviewStyles } from './entry/applyPreviewStyles';
 import { DeveloperMenu } from './entry/DeveloperMenu';
 import { readLaunchOptions } from './entry/readLaunchOptions';
+import { simulateFontScale } from './entry/simulateFontScale';
 import { BrowserShareGateway } from './fakes/BrowserShareGateway';
 import { FakeAdsGateway } from './fakes/FakeAdsGateway';
 import { FakeBillingGateway } from './fakes/FakeBillingGateway';
@@ -18,7 +20,9 @@ import { FakeCalendarGateway } from './fakes/FakeCalendarGateway';
 import { FakePushGateway } from './fakes/FakePushGateway';
 import { FakeTrackingGateway } from './fakes/FakeTrackingGateway';
 
-const { apiUrl, stubUrl, hasMenu } = readLaunchOptions();
+const { apiUrl, stubUrl, fontScale, hasMenu } = readLaunchOptions();
+if (Platform.OS === 'web') applyPreviewStyles();
+if (fontScale !== 1) simulateFontScale(fontScale);
 
 const gateways = {
   ads: new FakeAdsGateway(),

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 interface LaunchOptions {
   apiUrl: string;
   stubUrl: string;
+  fontScale: number;
   hasMenu: boolean;
 }
 
@@ -19,6 +20,7 @@ export function readLaunchOptions(): LaunchOptions {
   return {
     apiUrl: query.get('api') ?? applyMetroHost(process.env.EXPO_PUBLIC_API_URL ?? ''),
     stubUrl: query.get('stub') ?? applyMetroHost(process.env.EXPO_PUBLIC_STUB_URL ?? ''),
+    fontScale: Number(query.get('fontScale') ?? 1),
     hasMenu: !query.has('api'),
   };
 }

@@ -18,6 +18,8 @@ import { serializeStoredValue } from '@/lib/storage/storedFormat';
 const API_URL = 'https://api.pennant.test';
 const SETTLE_PASS_COUNT = 3;
 
+const appStateListeners = new Set<(state: AppStateStatus) => void>();
+
 type Backend = ReturnType<typeof createBackendStub>;
 type FakeGateways = ReturnType<typeof createFakeGateways>;
 
@@ -71,15 +73,11 @@ export async function pressTab(name: string) {
 
 export async function setAppState(state: AppStateStatus) {
   AppState.currentState = state;
-  const listeners = appStateListeners;
-  act(() => listeners.forEach((listener) => listener(state)));
+  act(() => appStateListeners.forEach((listener) => listener(state)));
   await advanceTime();
 }
 
-let appStateListeners = new Set<(state: AppStateStatus) => void>();
-
 function captureAppStateListeners() {
-  appStateListeners = new Set();
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanupAsync } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -18,6 +19,8 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
-afterEach(() => {
+afterEach(async () => {
+  // Unmounting clears fake timers, and Node's own clearImmediate hangs the process when given one.
+  await cleanupAsync();
   jest.useRealTimers();
 });
