@@ -18,8 +18,14 @@ import { type Lineup, storedLineups } from '@/lib/lineup/storedLineups';
 
 const strings = lineupStrings.prediction;
 
+interface LineupPredictionsProps {
+  lineup: Lineup;
+  isInsideCard?: boolean;
+}
+
 /** One row for each match in which `lineup` is the fan's prediction, with its score once known. */
-export function LineupPredictions({ lineup }: { lineup: Lineup }) {
+export function LineupPredictions(props: LineupPredictionsProps) {
+  const { lineup } = props;
   const [{ predictions }] = useStoredValue(storedLineups);
   const { teamMatches } = useTeamSchedule(lineup.teamId);
   const matchIndexes = predictions
@@ -27,10 +33,10 @@ export function LineupPredictions({ lineup }: { lineup: Lineup }) {
     .map(({ matchIndex }) => matchIndex);
   return teamMatches
     .filter((_, matchIndex) => matchIndexes.includes(matchIndex))
-    .map((match) => <PredictionRow key={match.id} lineup={lineup} match={match} />);
+    .map((match) => <PredictionRow key={match.id} {...props} match={match} />);
 }
 
-function PredictionRow({ lineup, match }: { lineup: Lineup; match: Match }) {
+function PredictionRow({ lineup, match, isInsideCard }: LineupPredictionsProps & { match: Match }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { teamId } = lineup;
@@ -48,7 +54,10 @@ function PredictionRow({ lineup, match }: { lineup: Lineup; match: Match }) {
           ? navigation.navigate('CardPreview', { kind: 'PREDICTION', matchId: match.id, teamId })
           : navigation.navigate('MatchCentre', { matchId: match.id })
       }
-      style={[styles.row, { backgroundColor: colors.teamTint }]}
+      style={[
+        styles.row,
+        { backgroundColor: isInsideCard ? colors.surfaceRaised : colors.surface },
+      ]}
     >
       <Icon name={score ? 'ribbon' : 'time-outline'} size={18} color="teamAccent" />
       <Text variant="bodyStrong" style={styles.text}>

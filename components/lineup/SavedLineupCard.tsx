@@ -55,7 +55,7 @@ export function SavedLineupCard({ lineup, isDraft, onOpen, onDelete }: SavedLine
           onPress={onDelete}
         />
       </View>
-      <LineupPredictions lineup={lineup} />
+      <LineupPredictions lineup={lineup} isInsideCard />
     </Card>
   );
 }

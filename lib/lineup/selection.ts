@@ -31,17 +31,24 @@ export function countPlayers(players: SlotPlayers): number {
 }
 
 /** A player who already has a slot exchanges it with this slot's occupant, so none is duplicated. */
+export function movePlayer(
+  players: SlotPlayers,
+  slotIndex: number,
+  player: Player | null,
+): SlotPlayers {
+  const occupant = players[slotIndex] ?? null;
+  return players.map((current, index) => {
+    if (index === slotIndex) return player;
+    return player && current?.id === player.id ? occupant : current;
+  });
+}
+
 export function assignPlayer(
   selection: Selection,
   slotIndex: number,
   player: Player | null,
 ): Selection {
-  const occupant = selection.players[slotIndex] ?? null;
-  const players = selection.players.map((current, index) => {
-    if (index === slotIndex) return player;
-    return player && current?.id === player.id ? occupant : current;
-  });
-  return { ...selection, players };
+  return { ...selection, players: movePlayer(selection.players, slotIndex, player) };
 }
 
 /** The first player that the change from `previous` to `next` puts in an unsuitable slot. */

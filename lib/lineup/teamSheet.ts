@@ -4,7 +4,13 @@ import { findPlayer } from '@/lib/squad/players';
 
 import { findCheapestAssignment } from './assignment';
 import { calculateSlotLayouts, getRowSizes } from './pitchLayout';
-import { fitToFormation, getSquaredDistance, type Selection, type SlotPlayers } from './selection';
+import {
+  fitToFormation,
+  getSquaredDistance,
+  movePlayer,
+  type Selection,
+  type SlotPlayers,
+} from './selection';
 
 /** A published lineup in slot order. A starter who is absent from the squad is null. */
 export interface ArrangedSheet {
@@ -14,6 +20,7 @@ export interface ArrangedSheet {
 
 const MAX_ROW_SIZE = 6;
 const FALLBACK_ROW_SIZE = 4;
+const STRIKER_NUMBER = 9;
 
 export function findSheet(
   detail: MatchDetail | undefined,
@@ -34,6 +41,16 @@ function parseOutfieldRows(formation: string, outfieldCount: number): number[] {
   );
 }
 
+/** Positions do not tell a striker from a winger, so the number 9, or else the top scorer, leads. */
+function centreStriker(players: SlotPlayers, frontRowSize: number): SlotPlayers {
+  const forwards = players.flatMap((player) => (player?.position === 'FW' ? [player] : []));
+  const striker =
+    forwards.find((player) => player.number === STRIKER_NUMBER) ??
+    forwards.sort((first, second) => second.goals - first.goals)[0];
+  const centreIndex = players.length - Math.ceil(frontRowSize / 2);
+  return striker ? movePlayer(players, centreIndex, striker) : players;
+}
+
 /** The source gives no coordinates, so the starters fill the rows from the back by position. */
 export function arrangeSheet(sheet: MatchLineup, squad: readonly Player[]): ArrangedSheet {
   const starters = sheet.starterPlayerIds.slice(0, STARTER_COUNT).map((playerId, index) => {
@@ -43,10 +60,9 @@ export function arrangeSheet(sheet: MatchLineup, squad: readonly Player[]): Arra
     return { player, order: POSITIONS.indexOf(position) };
   });
   starters.sort((first, second) => first.order - second.order);
-  return {
-    rowSizes: [1, ...parseOutfieldRows(sheet.formation, starters.length - 1)],
-    players: starters.map(({ player }) => player),
-  };
+  const rowSizes = [1, ...parseOutfieldRows(sheet.formation, starters.length - 1)];
+  const players = starters.map(({ player }) => player);
+  return { rowSizes, players: centreStriker(players, rowSizes.at(-1) ?? 1) };
 }
 
 function findClosestFormation(rowSizes: readonly number[]): Formation {

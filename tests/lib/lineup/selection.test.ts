@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FORMATIONS, POSITIONS } from '@/constants/formations';
 import { getSlotRoles } from '@/lib/lineup/pitchLayout';

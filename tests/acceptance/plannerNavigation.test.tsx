@@ -1,0 +1,15 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { BRAZIL_ID, createEnglandBackend, openTeamMatch } from '@/tests/support/lineupBuilder';
+import { press, pressButton, renderApp } from '@/tests/support/renderApp';
+
+it('check 7: a result opens the Match centre, and a team name opens its squad', async () => {
+  await renderApp({ teamId: BRAZIL_ID, backend: createEnglandBackend() });
+
+  await openTeamMatch(/^Brazil 1, Norway 2/);
+  expect(within(screen.getByTestId('scoreboard')).getByText('1 – 2')).toBeOnTheScreen();
+
+  await pressButton('Back');
+  await press(screen.getByRole('link', { name: 'Norway squad' }));
+  expect(screen.getByRole('button', { name: /^Erling Haaland, number 9/ })).toBeOnTheScreen();
+});
