@@ -16,7 +16,7 @@ def create_application(
     http_application: Application, cached_routes: Mapping[str, Collection[str]]
 ) -> Application:
     cache = ResponseCache(http_application, cached_routes)
-    feed = LiveFeed()
+    feed = LiveFeed(on_unannounced_change=cache.invalidate)
 
     def handle_change() -> None:
         # The cache goes first: a phone that the socket notifies refetches over HTTP at once.

@@ -11,8 +11,8 @@ from urllib.parse import parse_qsl, urlencode
 from live.asgi_types import Application, Receive, Scope, Send
 from live.responses import CacheableResponse, Response, capture_response
 
-# The longest that a response can be stale if a change message is lost.
-EXPIRY_SECONDS = 5
+# Bounds the effect of a lost change message. Rendering every URL again takes seconds of CPU.
+EXPIRY_SECONDS = 30
 # About four times the number of distinct public URLs.
 MAX_ENTRY_COUNT = 1024
 

@@ -23,7 +23,7 @@ def connect_to_redis() -> redis.Redis:
 
 
 def publish_change() -> None:
-    """Call after the commit. A lost message delays readers only until their cache expires."""
+    """Call after the commit. If the message is lost, readers see the change seconds later."""
     try:
         with connect_to_redis() as client:
             client.publish(get_channel_name(), "")

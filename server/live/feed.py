@@ -2,6 +2,7 @@
 
 import asyncio
 import logging
+from collections.abc import Callable
 from contextlib import closing, suppress
 
 from django.db import connection
@@ -17,7 +18,8 @@ RECHECK_INTERVAL_SECONDS = 5
 
 
 class LiveFeed:
-    def __init__(self) -> None:
+    def __init__(self, on_unannounced_change: Callable[[], None]) -> None:
+        self._on_unannounced_change = on_unannounced_change
         self._document = ""
         self._document_changed = asyncio.Event()
         self._refresh_requested = asyncio.Event()
@@ -36,7 +38,6 @@ class LiveFeed:
 
     async def refresh_forever(self) -> None:
         while True:
-            self._refresh_requested.clear()
             try:
                 await self._refresh_document()
             except Exception:
@@ -46,9 +47,13 @@ class LiveFeed:
                     await self._refresh_requested.wait()
 
     async def _refresh_document(self) -> None:
+        was_requested = self._refresh_requested.is_set()
+        self._refresh_requested.clear()
         # Not database_sync_to_async: its one thread also serves every connect and disconnect.
         document = await asyncio.to_thread(render_live_document)
         if document != self._document:
+            if not was_requested:
+                self._on_unannounced_change()
             self._document = document
             self._document_changed.set()
             self._document_changed.clear()

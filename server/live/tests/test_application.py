@@ -40,6 +40,12 @@ def disable_expiry(monkeypatch):
 
 @pytest.fixture
 def enable_recheck(disable_expiry, monkeypatch):
+    """Leave the periodic render as the only way for a change to reach a reader."""
+
+    async def never_report_a_change(on_change):
+        await asyncio.Future()
+
+    monkeypatch.setattr("live.application.listen_for_changes", never_report_a_change)
     monkeypatch.setattr(feed, "RECHECK_INTERVAL_SECONDS", 0.05)
 
 
@@ -146,6 +152,19 @@ async def test_recheck_sends_a_change_whose_message_was_lost(enable_recheck, app
         await store_goal()
 
         assert await receive_home_goals(socket) == 1
+
+
+async def test_recheck_that_finds_a_change_invalidates_the_cache(
+    enable_recheck, application, client
+):
+    async with open_socket(application) as socket:
+        await receive_home_goals(socket)
+        await client.get("/api/v1/live")
+
+        await store_goal()
+        await receive_home_goals(socket)
+
+        assert (await client.get("/api/v1/live")).json()["matches"][0]["homeGoals"] == 1
 
 
 async def test_recheck_reports_a_stale_source(enable_recheck, application):
