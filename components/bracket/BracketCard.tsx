@@ -13,6 +13,7 @@ import { useMatchSummary } from '@/hooks/useMatchSummary';
 import type { Match } from '@/lib/api/types';
 import { formatMatchStatus } from '@/lib/match/format';
 import { hasStarted, isInProgress } from '@/lib/match/status';
+import { mixColors } from '@/lib/theme/contrast';
 import { findProjectedTeamId } from '@/lib/wallChart/bracket';
 import { formatMatchName } from '@/lib/wallChart/formatMatchName';
 
@@ -20,6 +21,7 @@ import { useBracket } from './BracketContext';
 import { BracketSide } from './BracketSide';
 
 const HEIGHTS = { regular: 106, compact: 112, narrow: 140 };
+const BORDER_RATIOS = { REACHED: 1, POSSIBLE: 0.45 };
 
 /** A fixed height keeps the connectors symmetric and lets a round open at any match. */
 export function useBracketCardHeight(): number {
@@ -46,6 +48,7 @@ export function BracketCard({ match: snapshotMatch, isWide }: { match: Match; is
     match.status === 'POSTPONED'
       ? formatMatchStatus(match)
       : `${day} · ${formatter.formatTime(match.kickoffUtc)}`;
+  const fixtureHeading = isWide ? match.venue : name;
   const projections = [projectedHome, projectedAway].flatMap((team) =>
     team ? journeyStrings.projectedOpponent(team.name) : [],
   );
@@ -63,15 +66,16 @@ export function BracketCard({ match: snapshotMatch, isWide }: { match: Match; is
         {
           minHeight: height,
           backgroundColor: pathState === 'REACHED' ? colors.teamTint : colors.surface,
-          borderColor: pathState ? colors.teamLine : colors.surface,
-          borderStyle: pathState === 'POSSIBLE' ? 'dashed' : 'solid',
+          borderColor: pathState
+            ? mixColors(colors.surface, colors.teamLine, BORDER_RATIOS[pathState])
+            : colors.surface,
         },
       ]}
     >
       <View style={styles.heading}>
         {isLive && <LiveDot />}
         <ChartText variant="micro" color={isLive ? 'statusLive' : 'textSecondary'}>
-          {hasStarted(match) ? formatMatchStatus(match) : isWide ? match.venue : name}
+          {hasStarted(match) ? formatMatchStatus(match) : fixtureHeading}
         </ChartText>
       </View>
       <BracketSide {...sideProps} side={home} projectedTeam={projectedHome} />

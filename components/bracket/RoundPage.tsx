@@ -8,7 +8,7 @@ import { BracketBranch, useBranchHeight } from './BracketBranch';
 
 interface RoundPageProps {
   branches: readonly Branch[];
-  /** The page opens with the first branch that has one of these matches in its centre. */
+  /** The page opens at the first branch that starts with one of these matches. */
   focusMatchIds: readonly number[];
   footer?: ReactNode;
 }
@@ -19,20 +19,19 @@ export function RoundPage({ branches, focusMatchIds, footer }: RoundPageProps) {
   const isPositioned = useRef(false);
   const branchHeight = useBranchHeight();
 
-  function scrollToFocus(viewportHeight: number): void {
+  function scrollToFocus(): void {
     if (isPositioned.current) return;
     isPositioned.current = true;
     const focusIndex = branches.findIndex(({ feeders }) =>
       feeders.some(({ id }) => focusMatchIds.includes(id)),
     );
-    const y = Math.max((focusIndex + 0.5) * branchHeight - viewportHeight / 2, 0);
-    scrollRef.current?.scrollTo({ y, animated: false });
+    scrollRef.current?.scrollTo({ y: Math.max(focusIndex, 0) * branchHeight, animated: false });
   }
 
   return (
     <ScrollView
       ref={scrollRef}
-      onLayout={({ nativeEvent }) => scrollToFocus(nativeEvent.layout.height)}
+      onContentSizeChange={scrollToFocus}
       refreshControl={<PullToRefresh />}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}

@@ -9,6 +9,7 @@ import type { Journey, Team } from '@/lib/api/types';
 
 import { JourneyRoute } from './JourneyRoute';
 import { OutlookCard } from './OutlookCard';
+import { RecordCard } from './RecordCard';
 
 const SKELETON_ROW_COUNTS = [3, 1, 1];
 
@@ -22,6 +23,7 @@ export function JourneyContent({ team, state }: { team: Team; state: ResourceSta
       <>
         {journey.outlook && <OutlookCard outlook={journey.outlook} />}
         <JourneyRoute journey={journey} team={team} />
+        <RecordCard teamId={team.id} />
       </>
     );
   }

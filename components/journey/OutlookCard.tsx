@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { type ColorToken, Text } from '@/components/ui/Text';
 import { journeyStrings } from '@/constants/strings/journey';
+import { textVariants } from '@/constants/tokens';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useTournament } from '@/contexts/TournamentContext';
 import type { Outlook, OutlookScenario } from '@/lib/journey/types';
@@ -12,6 +13,7 @@ import { isFinished } from '@/lib/match/status';
 import { ThirdPlaceMeter } from './ThirdPlaceMeter';
 
 const strings = journeyStrings.outlook;
+const LABEL_WIDTH = 38;
 const VERDICT_ICONS: Record<OutlookScenario['verdict'], { name: IconName; color: ColorToken }> = {
   THROUGH: { name: 'checkmark-circle', color: 'statusLive' },
   DEPENDS: { name: 'help-circle', color: 'statusWarning' },
@@ -57,13 +59,14 @@ function ScenarioRows({ scenarios }: { scenarios: OutlookScenario[] }) {
 }
 
 function ScenarioRow({ label, scenario }: { label: string; scenario: OutlookScenario }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View accessible aria-label={`${label}: ${scenario.text}`} style={styles.row}>
       <Icon {...VERDICT_ICONS[scenario.verdict]} />
-      <Text style={styles.text}>
-        <Text variant="button">{label}: </Text>
-        {scenario.text}
+      <Text variant="button" style={[styles.label, { minWidth: LABEL_WIDTH * fontScale }]}>
+        {label}
       </Text>
+      <Text style={styles.text}>{scenario.text}</Text>
     </View>
   );
 }
@@ -72,5 +75,6 @@ const styles = StyleSheet.create({
   card: { gap: 8, marginTop: 12, padding: 14, paddingLeft: 18 },
   accent: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
   row: { flexDirection: 'row', gap: 8 },
+  label: { lineHeight: textVariants.body.lineHeight },
   text: { flex: 1 },
 });

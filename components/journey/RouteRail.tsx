@@ -42,7 +42,7 @@ export function RouteRail({ stage, state, nextState }: RouteRailProps) {
       </View>
       {nextState &&
         (isStageReached(nextState) ? (
-          <View style={[styles.line, styles.solid, { backgroundColor: colors.teamLine }]} />
+          <View style={[styles.line, styles.solid, nodeStyles.PASSED]} />
         ) : (
           <DashedLine
             direction="vertical"
@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     borderRadius: NODE_SIZE / 2,
   },
   line: { flex: 1 },
-  solid: { width: 4 },
+  solid: { width: 5, borderLeftWidth: 1, borderRightWidth: 1 },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ChartText } from '@/components/wallChart/ChartText';
 import { useChartLayout } from '@/components/wallChart/useChartLayout';
@@ -6,7 +6,7 @@ import { wallChartStrings } from '@/constants/strings/wallChart';
 import type { Standing } from '@/lib/api/types';
 import { type ColumnKey, formatCell } from '@/lib/wallChart/standings';
 
-/** At compact density and normal text size. */
+/** On a screen of `BASE_SCREEN_WIDTH`. Columns grow with the screen, or with the text. */
 const COLUMN_WIDTHS: Record<ColumnKey, number> = {
   group: 26,
   played: 15,
@@ -18,7 +18,7 @@ const COLUMN_WIDTHS: Record<ColumnKey, number> = {
   goalDifference: 25,
   points: 23,
 };
-const WIDTH_FACTORS = { regular: 1.22, compact: 1, narrow: 1.15 };
+const BASE_SCREEN_WIDTH = 312;
 
 interface TableCellsProps {
   columns: readonly ColumnKey[];
@@ -28,12 +28,13 @@ interface TableCellsProps {
 
 export function TableCells({ columns, row }: TableCellsProps) {
   const { scale, density } = useChartLayout();
+  const widthFactor = Math.max(useWindowDimensions().width / BASE_SCREEN_WIDTH, scale);
   const isRegular = density === 'regular';
   const pointsColor = row?.isLive ? 'statusLive' : 'textPrimary';
   return (
     <View aria-hidden={!row} style={styles.cells}>
       {columns.map((column) => {
-        const style = { width: COLUMN_WIDTHS[column] * WIDTH_FACTORS[density] * scale };
+        const style = { width: COLUMN_WIDTHS[column] * widthFactor };
         const isPoints = column === 'points';
         const valueVariant = isRegular ? 'body' : 'caption';
         return row ? (

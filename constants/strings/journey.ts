@@ -32,6 +32,7 @@ export const journeyStrings = {
   waiting: 'Waiting on other groups',
   outOfTournament: 'Out of the tournament',
   startsIn: (group: string) => `It starts in Group ${group}`,
+  worldRanking: (rank: number) => `World no. ${rank}`,
   rankInGroup: (rank: number, group: string) => `${formatRank(rank)} in Group ${group}`,
   groupWinners: (group: string) => `Group ${group} winners`,
   groupRunnersUp: (group: string) => `Group ${group} runners-up`,
@@ -49,6 +50,7 @@ export const journeyStrings = {
   impossibleRoute: (rank: number) => `They can no longer go through in ${RANK_WORDS[rank - 1]}.`,
   variableRoute: (matchCount: number) =>
     `Third place can lead to ${matchCount} different matches, depending on other groups.`,
+  record: { title: 'Tournament record', W: 'Won', D: 'Drawn', L: 'Lost', goals: 'Goals' },
   outlook: {
     title: 'What do we need?',
     outcomes: { WIN: 'Win', DRAW: 'Draw', LOSS: 'Lose' },

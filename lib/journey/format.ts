@@ -26,7 +26,9 @@ export function formatTeamStatus(journey: Journey | undefined, team: Team): stri
   const groupName = matchStrings.groupName(team.group);
   if (!journey) return team.eliminated ? journeyStrings.outOfTournament : groupName;
   const { status, stage, groupRank, isGroupRankCertain } = journey;
-  if (status === 'NOT_STARTED' || groupRank === null) return groupName;
+  if (status === 'NOT_STARTED' || groupRank === null) {
+    return `${groupName} · ${journeyStrings.worldRanking(team.worldRanking)}`;
+  }
   if (status === 'WAITING') return journeyStrings.rankInGroup(groupRank, team.group);
   if (status === 'CHAMPIONS') return homeStrings.championsLabel;
   if (status !== 'KNOCKOUT') return formatJourneyHeadline(journey, team);

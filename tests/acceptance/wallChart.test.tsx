@@ -1,0 +1,40 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { createBackendStub } from '@/dev/backendStub/BackendStub';
+import { createTheme } from '@/lib/theme/createTheme';
+import { pressTab, renderApp } from '@/tests/support/renderApp';
+
+const BRAZIL_ID = 9;
+
+async function openWallChart() {
+  const backend = createBackendStub({ checkpoint: 'after-final' });
+  backend.data.tournament.standings.reverse();
+  await renderApp({ teamId: BRAZIL_ID, backend, settings: { theme: 'DARK' } });
+  await pressTab('Wall Chart');
+  return backend.data.tournament;
+}
+
+it('check 6: each group is sorted by points, goal difference and goals for', async () => {
+  const { standings, teams } = await openWallChart();
+
+  for (const group of 'ABCDEFGHIJKL') {
+    const expectedNames = standings
+      .filter((row) => row.group === group)
+      .sort((a, b) => b.points - a.points || b.gf - b.ga - (a.gf - a.ga) || b.gf - a.gf)
+      .map((row) => teams.find(({ id }) => id === row.teamId)?.name);
+    const rows = within(screen.getByTestId(`group-${group}`)).getAllByRole('button');
+    expect(rows.map((row) => row.props.accessibilityLabel.split(', ')[1])).toEqual(expectedNames);
+  }
+});
+
+it('check 6: the followed team is highlighted', async () => {
+  const { teams } = await openWallChart();
+
+  const { teamTint } = createTheme(
+    'dark',
+    teams.find(({ id }) => id === BRAZIL_ID),
+  ).colors;
+  const table = within(screen.getByTestId('group-C'));
+  expect(table.getByLabelText(/^1st, Brazil/)).toHaveStyle({ backgroundColor: teamTint });
+  expect(table.getByLabelText(/^2nd, Morocco/)).not.toHaveStyle({ backgroundColor: teamTint });
+});
