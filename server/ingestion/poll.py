@@ -58,9 +58,11 @@ class PollPass:
         self.report_count = len(reports)
 
     def sync_standings_and_players(self) -> None:
-        if standings := self._try_fetch(self.source.fetch_standings):
+        standings = self._try_fetch(self.source.fetch_standings)
+        if standings and standings.records:
             store_provider_ranks(standings)
-        if players := self._try_fetch(self.source.fetch_players):
+        players = self._try_fetch(self.source.fetch_players)
+        if players and players.records:
             store_players(players)
 
     def get_retry_after(self) -> timedelta:

@@ -23,7 +23,7 @@ from ingestion.services.reports import (
     remove_other_teams,
     validate_teams,
 )
-from tournament.models import IN_PROGRESS_STATUSES, Match, Stage, Team
+from tournament.models import Match, Stage, Team
 from tournament.services.versions import calculate_next_version
 
 logger = logging.getLogger(__name__)
@@ -99,30 +99,18 @@ def _load_state(match: Match, tracker: MatchTracker) -> MatchState:
 
 
 def _save_match(match: Match, state: MatchState, detail: MatchDetailRecord | None) -> ChangeLevel:
-    levels = []
-    if changed_names := assign_fields(match, _build_match_values(state)):
-        levels.append(
-            ChangeLevel.RESPONSE if changed_names <= CLOCK_FIELDS else ChangeLevel.PROGRESS
-        )
-    # A card in a finished match changes the conduct score, and with it the standings.
-    if save_events(match, build_public_timeline(state)):
-        is_in_progress = match.status in IN_PROGRESS_STATUSES
-        levels.append(ChangeLevel.RESPONSE if is_in_progress else ChangeLevel.PROGRESS)
+    levels = [_assign_summary(match, state), save_events(match, build_public_timeline(state))]
     if detail:
         stats = remove_other_teams(detail.stats, state.summary, "stats")
-        if state.history.has_kicked_off and save_stats(match, stats.records):
-            is_in_progress = match.status in IN_PROGRESS_STATUSES
-            levels.append(ChangeLevel.RESPONSE if is_in_progress else ChangeLevel.VERSION)
         lineups = remove_other_teams(detail.lineups, state.summary, "lineups")
-        if save_lineups(match, lineups.records):
-            levels.append(ChangeLevel.VERSION)
-    if levels:
+        levels += [save_stats(match, stats.records), save_lineups(match, lineups.records)]
+    if max(levels) > ChangeLevel.NONE:
         match.revision = calculate_next_version(match.revision)
         match.save()
-    return max(levels, default=ChangeLevel.NONE)
+    return max(levels)
 
 
-def _build_match_values(state: MatchState) -> dict[str, object]:
+def _assign_summary(match: Match, state: MatchState) -> ChangeLevel:
     values = asdict(state.summary) | {"finished_at": state.finished_at}
     if state.is_knockout:
         values["source_home_team_id"] = state.summary.home_team_id
@@ -130,4 +118,7 @@ def _build_match_values(state: MatchState) -> dict[str, object]:
     if len(state.summary.team_ids) < 2:
         # recompute_progress completes a partial pairing from the bracket.
         del values["home_team_id"], values["away_team_id"]
-    return values
+    changed_names = assign_fields(match, values)
+    if not changed_names:
+        return ChangeLevel.NONE
+    return ChangeLevel.RESPONSE if changed_names <= CLOCK_FIELDS else ChangeLevel.PROGRESS

@@ -47,7 +47,8 @@ class SourceHttpClient:
         if response.status_code != httpx.codes.OK:
             retry_after = parse_retry_after(response.headers.get("Retry-After", ""))
             raise SourceError(f"GET {path} returned status {response.status_code}", retry_after)
-        if etag := response.headers.get("ETag"):
+        # httpx raises for a request header that is not ASCII.
+        if (etag := response.headers.get("ETag")) and etag.isascii():
             self._replies_by_path[path] = CachedReply(body, etag)
         return body
 

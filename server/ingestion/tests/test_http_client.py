@@ -41,6 +41,14 @@ def test_not_modified_reply_returns_previous_body(route):
     assert route.calls.last.request.headers["If-None-Match"] == '"a"'
 
 
+def test_etag_that_is_not_ascii_is_ignored(route):
+    route.return_value = httpx.Response(200, content=b"[1]", headers=[(b"ETag", b'"\xe9"')])
+    client = SourceHttpClient(SOURCE_URL, "")
+    client.fetch_body("/matches")
+
+    assert client.fetch_body("/matches") == b"[1]"
+
+
 @pytest.mark.parametrize("status_code", [302, 304, 401, 404, 500])
 def test_unexpected_status_is_error(route, status_code):
     route.respond(status_code)

@@ -41,6 +41,15 @@ def test_version_and_revision_rise(
     assert (new_version > version, new_revision > revision) == expected_changes
 
 
+def test_version_rises_when_scorer_follows_score(poll_match):
+    poll_match((1, 0))
+    version, _ = get_versions()
+
+    poll_match((1, 0), GOAL)
+
+    assert get_versions()[0] > version
+
+
 def test_change_is_published_once_after_commit(
     poll_match, monkeypatch, django_capture_on_commit_callbacks
 ):
@@ -109,6 +118,16 @@ def test_empty_stats_and_lineups_delete_nothing(poll_match, source, run_poll, ge
     assert get_detail() == expected_detail
 
 
+def test_rescheduled_match_drops_score_events_and_stats(poll_match, source, get_detail):
+    source.details[1]["stats"] = [build_stats_json()]
+    poll_match((1, 0), GOAL, status="SUSPENDED")
+
+    poll_match(None, status="SCHEDULED", kickoffUtc="2026-06-12T19:00:00Z")
+
+    detail = get_detail()
+    assert (detail["match"]["homeGoals"], detail["events"], detail["stats"]) == (None, [], [])
+
+
 def test_revised_lineup_keeps_publication_time(source, run_poll, get_detail):
     source.details[1]["lineups"] = [build_lineup_json()]
     run_poll()
@@ -161,6 +180,17 @@ def test_source_pairing_fills_knockout_match(full_source, run_poll, get_detail):
 
     match = get_detail(73)["match"]
     assert (match["homeTeamId"], match["awayTeamId"], match["homePlaceholder"]) == (2, 5, None)
+
+
+def test_partial_pairing_may_name_the_computed_opponent(full_source, run_poll, get_detail):
+    full_source.keep_matches(74, 77, 89)
+    full_source.report_match(74, "FT", (1, 0), homeTeamId=1, awayTeamId=2)
+    full_source.report_match(77, "FT", (1, 0), homeTeamId=3, awayTeamId=4)
+    full_source.matches[89]["homeTeamId"] = 3
+
+    run_poll()
+
+    assert get_detail(89)["match"]["homeTeamId"] == 3
 
 
 def test_provider_rank_orders_level_teams(source, run_poll):
