@@ -2,26 +2,26 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 
-import type { NewsItem } from '@/lib/api/types';
+import type { News, NewsItem } from '@/lib/api/types';
 import { createNewsResource } from '@/lib/news/newsResource';
 
-import { useResource } from './sync/useResource';
+import { type ResourceState, useResource } from './sync/useResource';
 import { useFollowedTeam } from './useFollowState';
 
-export interface NewsState {
+export interface NewsState extends ResourceState<News> {
   /** The followed nation's stories first. */
   items: NewsItem[];
   isLoading: boolean;
   /** Every feed failed, or the server did and nothing is cached. */
   isUnavailable: boolean;
-  refetch: () => Promise<unknown>;
 }
 
 export function useNews(): NewsState {
   const teamId = useFollowedTeam().id;
   const queryClient = useQueryClient();
   const resource = useMemo(() => createNewsResource(teamId), [teamId]);
-  const { data, isError, refetch } = useResource(resource);
+  const state = useResource(resource);
+  const { data, isError } = state;
 
   // A tab stays mounted, so returning to it would not otherwise request newer stories.
   useFocusEffect(
@@ -32,9 +32,9 @@ export function useNews(): NewsState {
   );
 
   return {
+    ...state,
     items: data?.items ?? [],
     isLoading: !data && !isError,
     isUnavailable: data ? data.allFeedsFailed : isError,
-    refetch,
   };
 }

@@ -4,7 +4,6 @@ import Svg, { Polygon } from 'react-native-svg';
 
 import { Flag } from '@/components/team/Flag';
 import { Icon } from '@/components/ui/Icon';
-import { NEAR_BLACK } from '@/constants/tokens';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useTournament } from '@/contexts/TournamentContext';
@@ -15,6 +14,7 @@ const FADE_DURATION_MS = 150;
 interface StoryPictureProps {
   item: NewsItem;
   emblemSize: number;
+  /** Its size and corner radii. */
   style: StyleProp<ViewStyle>;
 }
 
@@ -40,6 +40,7 @@ export function StoryPicture({ item, emblemSize, style }: StoryPictureProps) {
           style={StyleSheet.absoluteFill}
         />
       )}
+      <View style={[styles.outline, style]} />
     </View>
   );
 }
@@ -55,8 +56,6 @@ function TeamColors({ team }: { team: Team }) {
     >
       <Polygon points="0,0 100,0 100,100 0,100" fill={team.primaryColor} />
       <Polygon points="74,0 100,0 100,100 55,100" fill={team.secondaryColor} />
-      {/* Keeps the edge of a white tile visible on a white card. */}
-      <Polygon points="0,0 100,0 100,100 0,100" fill={NEAR_BLACK} fillOpacity={0.06} />
     </Svg>
   );
 }
@@ -64,4 +63,11 @@ function TeamColors({ team }: { team: Team }) {
 const styles = StyleSheet.create({
   picture: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   colors: { position: 'absolute' },
+  // Keeps the edge of a white tile visible in the light theme.
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 1,
+    borderColor: 'rgba(128, 142, 158, 0.25)',
+  },
 });

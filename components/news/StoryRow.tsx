@@ -5,6 +5,7 @@ import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { newsStrings } from '@/constants/strings/news';
+import { CARD_RADIUS } from '@/constants/tokens';
 import { useGateways } from '@/contexts/ServicesContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import type { NewsItem } from '@/lib/api/types';
@@ -82,6 +83,10 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 14 },
   texts: { flex: 1, gap: 5 },
   skeletonLines: { flex: 1, gap: 10 },
-  leadPicture: { height: LEAD_PICTURE_HEIGHT },
+  leadPicture: {
+    height: LEAD_PICTURE_HEIGHT,
+    borderTopLeftRadius: CARD_RADIUS,
+    borderTopRightRadius: CARD_RADIUS,
+  },
   thumbnail: { width: THUMBNAIL.width, height: THUMBNAIL.height, borderRadius: THUMBNAIL.radius },
 });

@@ -1,16 +1,22 @@
-import { requireNativeModule } from 'expo';
 import { Platform } from 'react-native';
 
-import { DeviceTrackingGateway } from '@/gateways/tracking/DeviceTrackingGateway';
+const nativeModule = { getPermissionsAsync: jest.fn(), requestPermissionsAsync: jest.fn() };
 
-// Only the native module is a mock, so the library's own platform logic runs.
-const nativeModule = requireNativeModule('ExpoTrackingTransparency');
-const gateway = new DeviceTrackingGateway();
+/** Only the native module is a mock, so the library's own platform logic runs. */
+function loadGateway() {
+  jest
+    .spyOn(jest.requireMock('expo-modules-core'), 'requireNativeModule')
+    .mockReturnValue(nativeModule);
+  const { DeviceTrackingGateway } = jest.requireActual('@/gateways/tracking/DeviceTrackingGateway');
+  return new DeviceTrackingGateway();
+}
 
 function setSystemPermission(granted: boolean) {
-  nativeModule.getPermissionsAsync = jest.fn().mockResolvedValue({ granted });
-  nativeModule.requestPermissionsAsync = jest.fn().mockResolvedValue({ granted });
+  nativeModule.getPermissionsAsync.mockReset().mockResolvedValue({ granted });
+  nativeModule.requestPermissionsAsync.mockReset().mockResolvedValue({ granted });
 }
+
+const gateway = loadGateway();
 
 describe('DeviceTrackingGateway', () => {
   if (Platform.OS === 'ios') {
