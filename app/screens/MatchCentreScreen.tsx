@@ -38,6 +38,7 @@ function MatchCentre({ snapshotMatch }: { snapshotMatch: Match }) {
   const detailState = useMatchDetail(snapshotMatch.id);
   const summary = useMatchSummary(selectNewerMatch(snapshotMatch, detailState.data?.match));
   const { match, home, away } = summary;
+  const canShare = hasStarted(match) && detailState.data !== undefined;
   const shareAction = {
     icon: 'share-outline',
     label: matchCentreStrings.shareResult,
@@ -49,14 +50,14 @@ function MatchCentre({ snapshotMatch }: { snapshotMatch: Match }) {
       <TeamGradient homeTeam={home.team} awayTeam={away.team} style={{ paddingTop: top }}>
         <StackHeader
           title={`${formatStageName(match)} · ${match.city}`}
-          trailing={hasStarted(match) && <IconButton {...shareAction} />}
+          trailing={canShare && <IconButton {...shareAction} />}
         />
       </TeamGradient>
       <ScrollView refreshControl={<PullToRefresh />}>
         <Scoreboard summary={summary} events={detailState.data?.events ?? []} />
         <View style={styles.body}>
           <MatchTabs match={match} detailState={detailState} />
-          {hasStarted(match) && <Button {...shareAction} />}
+          {canShare && <Button {...shareAction} />}
         </View>
       </ScrollView>
     </Screen>

@@ -96,14 +96,14 @@ export function selectOpponentColors(
   homeTeam: TeamColors,
   awayTeam: TeamColors,
 ): { home: string; away: string } {
-  const { surface, textPrimary, textSecondary } = basePalettes[scheme];
+  const { surface, textPrimary, statusWarning } = basePalettes[scheme];
   const home = createTheme(scheme, homeTeam).colors.teamLine;
   const awayCandidates = [
     createTheme(scheme, awayTeam).colors.teamLine,
     ensureContrast(awayTeam.secondaryColor, [surface], SHAPE_CONTRAST),
     textPrimary,
   ];
-  const away = awayCandidates.find((color) => !areColorsSimilar(color, home)) ?? textSecondary;
+  const away = awayCandidates.find((color) => !areColorsSimilar(color, home)) ?? statusWarning;
   return { home, away };
 }
 

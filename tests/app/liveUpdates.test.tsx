@@ -1,0 +1,128 @@
+import { screen, within } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
+
+import { createBackendStub } from '@/dev/backendStub/BackendStub';
+import { advanceTime, pressButton, renderApp, setAppState } from '@/tests/support/renderApp';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(),
+}));
+
+const BRAZIL_ID = 9;
+
+function countRequests(backend, path: string) {
+  return backend.requests.filter((request) => request.path === path).length;
+}
+
+function queryGoalFlash() {
+  return within(screen.getByTestId('live-bar')).queryByText('Goal');
+}
+
+describe('polling', () => {
+  it('runs every 15 s while a match is live', async () => {
+    const { backend } = await renderApp({ teamId: BRAZIL_ID });
+    await advanceTime(46_000);
+    expect(countRequests(backend, '/live')).toBe(4);
+  });
+
+  it('does not refetch the snapshot for a clock tick', async () => {
+    const { backend } = await renderApp({ teamId: BRAZIL_ID });
+    backend.updateMatch(69, { elapsed: 30 });
+    await advanceTime(20_000);
+    expect(countRequests(backend, '/tournament')).toBe(1);
+  });
+
+  it('stops, with the socket, in the background', async () => {
+    const { backend, gateways } = await renderApp({ teamId: BRAZIL_ID });
+    await setAppState('background');
+    const requestCount = backend.requests.length;
+
+    await advanceTime(120_000);
+
+    expect(backend.requests).toHaveLength(requestCount);
+    expect(gateways.network.openSockets.size).toBe(0);
+  });
+
+  it('runs at once on return to the foreground', async () => {
+    const { backend } = await renderApp({ teamId: BRAZIL_ID });
+    await setAppState('background');
+    backend.appendGoal({ matchId: 69 });
+
+    await setAppState('active');
+
+    expect(screen.getByRole('button', { name: /^Live bar: Algeria 1/ })).toBeOnTheScreen();
+  });
+
+  it('asks again for a snapshot that a proxy served stale', async () => {
+    const { backend, emitLive } = await renderApp({ teamId: BRAZIL_ID });
+    backend.overrideResponse('/tournament', { body: structuredClone(backend.data.tournament) });
+    backend.appendGoal({ matchId: 69 });
+    await emitLive();
+    backend.overrideResponse('/tournament', null);
+
+    await advanceTime(10_000);
+
+    expect(countRequests(backend, '/tournament')).toBe(3);
+  });
+});
+
+it('adds a goal from the socket to the open timeline', async () => {
+  const { backend, emitLive } = await renderApp({ teamId: BRAZIL_ID });
+  await pressButton(/^Live bar: Algeria/);
+  backend.appendGoal({ matchId: 69, playerName: 'Riyad Mahrez' });
+
+  await emitLive();
+
+  expect(screen.getByText('Riyad Mahrez')).toBeOnTheScreen();
+});
+
+describe('the live bar', () => {
+  beforeEach(() => jest.mocked(notificationAsync).mockClear());
+
+  it('moves to the next match after 5 s', async () => {
+    await renderApp({ teamId: BRAZIL_ID });
+    await advanceTime(5_000);
+    expect(screen.getByRole('button', { name: /^Live bar: Jordan/ })).toBeOnTheScreen();
+  });
+
+  it('is absent when nothing is live', async () => {
+    const backend = createBackendStub({ checkpoint: 'after-final' });
+    await renderApp({ teamId: BRAZIL_ID, backend });
+    expect(screen.queryByTestId('live-bar')).toBeNull();
+  });
+
+  it('jumps to the match with a goal and celebrates it', async () => {
+    const { backend, emitLive } = await renderApp({ teamId: BRAZIL_ID });
+    backend.appendGoal({ matchId: 70 });
+
+    await emitLive();
+
+    expect(screen.getByRole('button', { name: /^Live bar: Jordan 1/ })).toBeOnTheScreen();
+    expect(queryGoalFlash()).toBeOnTheScreen();
+  });
+
+  it('gives one haptic when a stack screen is open over the tabs', async () => {
+    const { backend, emitLive } = await renderApp({ teamId: BRAZIL_ID });
+    await pressButton(/^Live bar/);
+    backend.appendGoal({ matchId: 70 });
+
+    await emitLive();
+
+    expect(notificationAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not celebrate a reversal', async () => {
+    const { backend, emitLive } = await renderApp({ teamId: BRAZIL_ID });
+    backend.appendDisallowedGoal(70);
+    await emitLive();
+    expect(queryGoalFlash()).toBeNull();
+  });
+
+  it('does not celebrate a goal scored while the app was closed', async () => {
+    const { backend, restartApp } = await renderApp({ teamId: BRAZIL_ID });
+    backend.appendGoal({ matchId: 69 });
+    await restartApp();
+    expect(queryGoalFlash()).toBeNull();
+  });
+});

@@ -1,0 +1,75 @@
+import { screen } from '@testing-library/react-native';
+
+import { advanceTime, pressButton, pressTab, renderApp } from '@/tests/support/renderApp';
+
+const BRAZIL_ID = 9;
+const settings = { spoilerDelaySeconds: 30 };
+
+async function renderAppInSyncWithStream() {
+  const app = await renderApp({ teamId: BRAZIL_ID, settings });
+  await advanceTime(30_000);
+  return app;
+}
+
+async function appendGoal({ backend, emitLive }) {
+  backend.appendGoal({ matchId: 69, playerName: 'Riyad Mahrez' });
+  await emitLive();
+}
+
+function queryScore() {
+  return screen.queryAllByLabelText(/Algeria 1, Austria 0/);
+}
+
+it('shows the fixture without a score until the first delay has passed', async () => {
+  await renderApp({ teamId: BRAZIL_ID, settings });
+  await pressTab('Matches');
+  expect(screen.getByRole('button', { name: /^Jordan versus Argentina/ })).toBeOnTheScreen();
+});
+
+it('says in the live bar that the delay is on', async () => {
+  await renderAppInSyncWithStream();
+  expect(screen.getByRole('button', { name: /^Spoiler delay of 30 s is on/ })).toBeOnTheScreen();
+});
+
+it('shows a goal in the score and the timeline together, after the delay', async () => {
+  const app = await renderAppInSyncWithStream();
+  await pressTab('Matches');
+  await pressButton(/^Algeria 0/);
+  await appendGoal(app);
+
+  await advanceTime(29_000);
+  expect([queryScore(), screen.queryByText('Riyad Mahrez')]).toEqual([[], null]);
+
+  await advanceTime(1_000);
+  expect(queryScore()).not.toEqual([]);
+  expect(screen.getByText('Riyad Mahrez')).toBeOnTheScreen();
+});
+
+it('does not reveal a goal in a Match centre that opens during the delay', async () => {
+  const app = await renderAppInSyncWithStream();
+  await appendGoal(app);
+  await pressTab('Matches');
+
+  await pressButton(/^Algeria 0/);
+
+  expect([queryScore(), screen.queryByText('Riyad Mahrez')]).toEqual([[], null]);
+});
+
+it('does not reveal a goal after a restart', async () => {
+  const app = await renderAppInSyncWithStream();
+  await appendGoal(app);
+
+  await app.restartApp();
+  await pressTab('Matches');
+
+  expect(queryScore()).toEqual([]);
+});
+
+it('reveals the latest with one tap', async () => {
+  const app = await renderAppInSyncWithStream();
+  await appendGoal(app);
+
+  await pressButton(/^Spoiler delay of 30 s/);
+
+  expect(queryScore()).not.toEqual([]);
+});

@@ -1,0 +1,121 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { loadRecording } from '@/dev/backendStub/loadRecording';
+import { createMatchDetailResource, liveResource, tournamentResource } from '@/lib/sync/resources';
+import { ResponseStore } from '@/lib/sync/ResponseStore';
+import { buildEvent, buildMatch } from '@/tests/support/matchFactory';
+
+const DELAY_MS = 30_000;
+
+function buildLive(homeGoals: number, { version = 1, revision = homeGoals + 1 } = {}) {
+  const match = buildMatch({ status: 'LIVE_1H', homeGoals, awayGoals: 0, revision });
+  return { version, sourceStaleSince: null, matches: [match] };
+}
+
+function buildDetail(match) {
+  return { match, events: [buildEvent()], stats: [], lineups: [] };
+}
+
+function getDisplayedGoals(store: ResponseStore) {
+  return store.getDisplayed(liveResource)?.value.matches[0]?.homeGoals;
+}
+
+describe('ordering', () => {
+  it.each([
+    ['version', { version: 1, revision: 9 }],
+    ['revision', { version: 2, revision: 1 }],
+  ])('keeps the newer score when an older %s arrives', async (_, olderNumbers) => {
+    const store = new ResponseStore(AsyncStorage);
+    await store.receive(liveResource, buildLive(1, { version: 2, revision: 5 }));
+    await store.receive(liveResource, buildLive(0, olderNumbers));
+    expect(getDisplayedGoals(store)).toBe(1);
+  });
+
+  it('keeps a cached snapshot that is newer than the response', async () => {
+    const { tournament } = loadRecording('before-opening');
+    await new ResponseStore(AsyncStorage).receive(tournamentResource, tournament);
+    const store = new ResponseStore(AsyncStorage);
+
+    await store.receive(tournamentResource, { ...tournament, version: tournament.version - 1 });
+
+    expect(store.getDisplayed(tournamentResource)?.value.version).toBe(tournament.version);
+  });
+
+  it('keeps the newer match detail', async () => {
+    const store = new ResponseStore(AsyncStorage);
+    const resource = createMatchDetailResource(76);
+    await store.receive(resource, buildDetail(buildMatch({ revision: 5 })));
+    await store.receive(resource, buildDetail(buildMatch({ revision: 4 })));
+    expect(store.getDisplayed(resource)?.value.match.revision).toBe(5);
+  });
+});
+
+describe('with a spoiler delay and a live match', () => {
+  let store: ResponseStore;
+
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    store = new ResponseStore(AsyncStorage);
+    await store.receive(liveResource, buildLive(0));
+    store.delayQueue.setDelay(DELAY_MS);
+  });
+
+  it('applies each response the delay after it arrived', async () => {
+    await store.receive(liveResource, buildLive(1));
+    jest.advanceTimersByTime(10_000);
+    await store.receive(liveResource, buildLive(2));
+
+    const goalsOverTime = [19_999, 1, 9_999, 1].map((stepMs) => {
+      jest.advanceTimersByTime(stepMs);
+      return getDisplayedGoals(store);
+    });
+
+    expect(goalsOverTime).toEqual([0, 1, 1, 2]);
+  });
+
+  it('holds back the final whistle', async () => {
+    await store.receive(liveResource, { version: 2, sourceStaleSince: null, matches: [] });
+    expect(store.getDisplayed(liveResource)?.value.matches).toHaveLength(1);
+  });
+
+  it('keeps a held response out of the offline cache', async () => {
+    await store.receive(liveResource, buildLive(1));
+    const restartedStore = new ResponseStore(AsyncStorage);
+    await restartedStore.restore(liveResource);
+    expect(getDisplayedGoals(restartedStore)).toBe(0);
+  });
+
+  it('shows the fixture without a score when it has no earlier detail', async () => {
+    const resource = createMatchDetailResource(76);
+    await store.receive(resource, buildDetail(buildLive(1).matches[0]));
+    expect(store.getDisplayed(resource)?.value).toMatchObject({
+      match: { homeGoals: null },
+      events: [],
+    });
+  });
+
+  it('does not hold back another match', async () => {
+    const resource = createMatchDetailResource(1);
+    await store.receive(resource, buildDetail(buildMatch({ id: 1, status: 'FT' })));
+    expect(store.getDisplayed(resource)?.value.events).toHaveLength(1);
+  });
+
+  it('releases what it holds when the delay is turned off', async () => {
+    await store.receive(liveResource, buildLive(1));
+    store.delayQueue.setDelay(0);
+    expect(getDisplayedGoals(store)).toBe(1);
+  });
+
+  it('does not let a held response replace a later one that needed no delay', async () => {
+    const resource = createMatchDetailResource(76);
+    await store.receive(liveResource, { version: 2, sourceStaleSince: null, matches: [] });
+    jest.advanceTimersByTime(DELAY_MS - 1);
+    await store.receive(resource, buildDetail(buildMatch({ status: 'FT', revision: 5 })));
+    jest.advanceTimersByTime(1);
+    await store.receive(resource, buildDetail(buildMatch({ status: 'FT', revision: 6 })));
+
+    jest.runAllTimers();
+
+    expect(store.getDisplayed(resource)?.value.match.revision).toBe(6);
+  });
+});
