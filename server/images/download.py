@@ -12,6 +12,7 @@ from images.errors import ImageRefusedError, ImageUnavailableError
 MAX_BYTE_COUNT = 5_000_000
 MAX_REDIRECT_COUNT = 3
 TIMEOUT_SECONDS = 10
+PORT_RANGE = range(65_536)
 RETRYABLE_CLIENT_ERRORS = frozenset({httpx.codes.REQUEST_TIMEOUT, httpx.codes.TOO_MANY_REQUESTS})
 
 
@@ -53,7 +54,7 @@ def _follow_redirects(client: httpx.Client, url: httpx.URL) -> bytes:
 
 
 def _resolve_permitted_address(url: httpx.URL) -> str:
-    if url.scheme not in {"http", "https"} or not url.host:
+    if url.scheme not in {"http", "https"} or not url.host or (url.port or 0) not in PORT_RANGE:
         raise ImageRefusedError(f"url must be an http(s) URL, got {str(url)!r}")
     records = socket.getaddrinfo(url.raw_host.decode(), None, type=socket.SOCK_STREAM)
     addresses = [ipaddress.ip_address(record[4][0]) for record in records]

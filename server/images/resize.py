@@ -38,11 +38,12 @@ def _decode_image(content: bytes) -> Image.Image:
     try:
         image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
         # Image.open reads only the header, so this check precedes any pixel allocation.
-        if image.width * image.height > MAX_PIXEL_COUNT:
-            raise ImageRefusedError(
-                f"image size {image.width}x{image.height} exceeds {MAX_PIXEL_COUNT} pixels"
-            )
-        upright_image = ImageOps.exif_transpose(image)
-        return upright_image.convert("RGBA" if image.has_transparency_data else "RGB")
-    except (OSError, ValueError, SyntaxError, Image.DecompressionBombError) as error:
-        raise ImageRefusedError(f"content is not a readable image: {error}") from error
+        if image.width * image.height <= MAX_PIXEL_COUNT:
+            upright_image = ImageOps.exif_transpose(image)
+            return upright_image.convert("RGBA" if image.has_transparency_data else "RGB")
+    # Pillow's decoders and EXIF parser raise many unrelated exception types for damaged input.
+    except Exception as error:
+        raise ImageRefusedError(f"content is not a readable image: {error!r}") from error
+    raise ImageRefusedError(
+        f"image size {image.width}x{image.height} exceeds {MAX_PIXEL_COUNT} pixels"
+    )

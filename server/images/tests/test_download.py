@@ -71,7 +71,14 @@ def test_private_host_is_read_when_the_setting_names_it(
 
 
 @pytest.mark.parametrize(
-    "url", ["ftp://photos.example/a.jpg", "/a.jpg", "", "https://photos.example:port/a.jpg"]
+    "url",
+    [
+        "ftp://photos.example/a.jpg",
+        "/a.jpg",
+        "",
+        "https://photos.example:port/",
+        "http://photos.example:99999/",
+    ],
 )
 def test_url_that_is_not_http_is_refused(client, url):
     with pytest.raises(ImageRefusedError, match="url "):
