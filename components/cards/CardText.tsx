@@ -23,7 +23,7 @@ export function CardText({ children, size, fitWidth = Infinity, color, style }: 
       variant="figure"
       color={color}
       allowFontScaling={false}
-      style={[{ fontSize, lineHeight: fontSize * 1.2 }, style]}
+      style={[{ fontSize, lineHeight: fontSize * 1.2, fontVariant: ['proportional-nums'] }, style]}
     >
       {children}
     </Text>

@@ -41,5 +41,5 @@ export function Shirt({ mark, height }: { mark: string; height: number }) {
 }
 
 const styles = StyleSheet.create({
-  mark: { position: 'absolute', left: 0, right: 0 },
+  mark: { position: 'absolute', left: 0, right: 0, fontVariant: ['proportional-nums'] },
 });

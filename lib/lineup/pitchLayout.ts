@@ -8,21 +8,21 @@ export interface SlotLayout {
 }
 
 const MAX_SLOT_WIDTH = 0.33;
-/** How far the outer slots of a row leave its line, as a fraction of the row's height. */
+/** How far an advanced slot stands ahead of its row, as a fraction of the row's height. */
 const ROW_CURVE = 0.16;
 
 /** Lays out rows of the given sizes from the goalkeeper forward. No two slots of a row overlap. */
 export function calculateSlotLayouts(rowSizes: readonly number[]): SlotLayout[] {
   return rowSizes.flatMap((rowSize, rowIndex) => {
     const width = Math.min(1 / rowSize, MAX_SLOT_WIDTH);
-    // Wingers stand behind the striker; in every other row the wide players stand further forward.
-    const outerDirection = rowIndex === rowSizes.length - 1 ? 1 : -1;
+    const isFrontRow = rowIndex === rowSizes.length - 1;
     return Array.from({ length: rowSize }, (_, columnIndex) => {
-      const isOuter = rowSize >= 3 && (columnIndex === 0 || columnIndex === rowSize - 1);
-      const rowOffset = isOuter ? outerDirection * ROW_CURVE : 0;
+      const isOuter = columnIndex === 0 || columnIndex === rowSize - 1;
+      // The striker stands ahead of the wingers; in every other row the wide players stand ahead.
+      const isAdvanced = rowSize >= 3 && isOuter !== isFrontRow;
       return {
         x: 0.5 + (columnIndex - (rowSize - 1) / 2) * width,
-        y: 1 - (rowIndex + 0.5 - rowOffset) / rowSizes.length,
+        y: 1 - (rowIndex + 0.5 + (isAdvanced ? ROW_CURVE : 0)) / rowSizes.length,
         width,
       };
     });
