@@ -73,7 +73,9 @@ def _apply_record(
     now: datetime,
 ) -> ChangeLevel:
     previous = _load_state(match, tracker)
-    events = detail and complete_player_names(remove_other_teams(detail.events, record, "events"))
+    events = None
+    if detail:
+        events = complete_player_names(remove_other_teams(detail.events, record, "events"))
     result = reconcile_match(previous, record, events, now)
     if result.is_discarded:
         logger.warning(

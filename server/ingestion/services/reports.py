@@ -81,16 +81,14 @@ def remove_other_teams(
 
 def complete_player_names(events: Listing[EventRecord]) -> Listing[EventRecord]:
     """Take the name from the squad where an event identifies its player only by id."""
-    player_ids = [event.player_id for event in events.records if _lacks_name(event)]
+    player_ids = [
+        event.player_id for event in events.records if event.player_id and not event.player_name
+    ]
     names: dict[int | None, str] = dict(
         Player.objects.filter(id__in=player_ids).values_list("id", "name")
     )
     records = tuple(
-        replace(event, player_name=names.get(event.player_id, "")) if _lacks_name(event) else event
+        replace(event, player_name=event.player_name or names.get(event.player_id, ""))
         for event in events.records
     )
     return replace(events, records=records)
-
-
-def _lacks_name(event: EventRecord) -> bool:
-    return event.player_id is not None and not event.player_name
