@@ -25,10 +25,9 @@ export class ProcessGroup {
     if (this.isStopping) {
       throw new Error(`${name} cannot start after stop()`);
     }
-    const child = spawn(pythonPath, ['-m', ...moduleArguments], {
+    const child = spawn(pythonPath, ['-m', 'dev.stack.run_module', ...moduleArguments], {
       cwd: serverDirectory,
       env: { ...this.environment, PYTHONPATH: rootDirectory },
-      stdio: ['ignore', 'pipe', 'pipe'],
     });
     const lines: string[] = [];
     for (const input of [child.stdout, child.stderr]) {

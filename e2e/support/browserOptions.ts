@@ -18,7 +18,7 @@ function findChromium(): string | undefined {
 
 export const browserOptions = {
   executablePath: findChromium(),
-  args: ['--disable-quic'],
+  args: ['--disable-gpu', '--disable-quic'],
 } satisfies LaunchOptions;
 
 const screenWidth = Number(process.env.SCREEN_WIDTH ?? 390);
