@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: SCREEN_MARGIN,
     borderTopWidth: 1,
+    borderBottomWidth: 1,
   },
   content: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 10 },
   badge: { paddingHorizontal: 5, paddingVertical: 1, borderWidth: 1, borderRadius: 6 },

@@ -42,9 +42,7 @@ export function StoryRow({ item, nowMs, isLead = false }: StoryRowProps) {
       {isLead && <StoryPicture item={item} emblemSize={72} style={styles.leadPicture} />}
       <View style={styles.row}>
         <View style={styles.texts}>
-          <Text variant={isLead ? 'heading' : 'bodyStrong'} numberOfLines={4}>
-            {item.title}
-          </Text>
+          <Text variant={isLead ? 'heading' : 'bodyStrong'}>{item.title}</Text>
           <Text variant="caption" color="textSecondary">
             {newsStrings.byline(item.outlet, age)}
           </Text>

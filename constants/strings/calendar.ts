@@ -7,7 +7,7 @@ export const calendarStrings = {
   add: 'Add to calendar',
   added: 'In your calendar',
   sync: 'Sync fixtures',
-  syncHint: (teamName: string) => `Add ${teamName}’s matches, with reminders`,
+  syncHint: (teamName: string) => `Every ${teamName} match, with a reminder`,
   eventCount: (matchCount: number) => `${countMatches(matchCount)} in your calendar`,
   otherTeamSynced: (teamName: string) => `Your calendar still follows ${teamName}`,
   syncPaused: 'Paused: calendar access is off',
@@ -20,7 +20,7 @@ export const calendarStrings = {
   stopped: 'Matches removed from your calendar',
   replaceTitle: 'Update your calendar?',
   replaceMessage: (syncedTeamName: string, teamName: string) =>
-    `Your calendar has ${syncedTeamName}’s matches. Replace them with ${teamName}’s?`,
+    `Replace the ${syncedTeamName} matches in your calendar with the ${teamName} ones?`,
   replaceConfirm: 'Replace matches',
   replaceCancel: (syncedTeamName: string) => `Keep ${syncedTeamName}`,
   deniedTitle: 'Calendar access is off',

@@ -1,7 +1,7 @@
 export const privacyStrings = {
   title: 'Your data',
   linkHint: 'What is stored and sent',
-  headline: 'No account. No name.',
+  headline: 'No account needed',
   introduction: 'Pennant never asks who you are. This is everything it stores and sends.',
   openSettings: 'Open settings',
   notNow: 'Not now',
@@ -38,7 +38,7 @@ export const privacyStrings = {
           icon: 'notifications',
           title: 'Only with alerts on',
           detail:
-            'This phone’s push token and system, your nation and your alert settings. Apple or Google delivers the alerts.',
+            'This phone’s push token and system, your nation and your alert settings. They are deleted when you turn alerts off. Apple or Google delivers the alerts.',
         },
       ],
     },

@@ -79,6 +79,24 @@ for (const { name, teamId, edit, text } of editedStates) {
   });
 }
 
+test('top-stories', async ({ openApp, page, captureScreen }) => {
+  await openApp({ teamId: BOSNIA_ID, settings: { trackingConsent: true } });
+  await page
+    .getByText(/ ago$/)
+    .last()
+    .evaluate((byline) => byline.scrollIntoView());
+  await captureScreen('top-stories');
+});
+
+test('news-show-more', async ({ openApp, page, captureScreen }) => {
+  await openApp({ teamId: BRAZIL_ID });
+  await openNewsTab(page);
+  await page
+    .getByRole('button', { name: /^Show \d+ more$/ })
+    .evaluate((button) => button.scrollIntoView({ block: 'center' }));
+  await captureScreen('news-show-more');
+});
+
 test('news-loading', async ({ openApp, page, captureScreen }) => {
   await page.route(NEWS_URL, () => {});
   await openApp({ teamId: BRAZIL_ID });
