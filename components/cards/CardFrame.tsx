@@ -28,7 +28,7 @@ export function CardFrame({ title, subtitle, team, formation, children }: CardFr
     <View style={[styles.card, { backgroundColor: colors.teamPrimary }]}>
       <TeamPattern />
       <View style={styles.header}>
-        {team && <Flag team={team} size={38 * CARD_UNIT} />}
+        {team && <Flag team={team} size={38 * CARD_UNIT} hasRing />}
         <View style={styles.texts}>
           <CardText size={team ? 26 : 32} fitWidth={textWidth} color="textOnTeam">
             {title}

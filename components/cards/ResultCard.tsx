@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { CARD_RADIUS, NEAR_BLACK } from '@/constants/tokens';
 import type { MatchSummary, SideSummary } from '@/hooks/useMatchSummary';
 import type { MatchEvent } from '@/lib/api/types';
+import { fitFontSize } from '@/lib/cards/fitFontSize';
 import { formatResultHeading, formatShootout } from '@/lib/cards/resultText';
 import { formatScore, formatStageName } from '@/lib/match/format';
 import { listScorerLines } from '@/lib/match/goals';
@@ -15,7 +16,7 @@ import { CardText } from './CardText';
 
 const SIDE_WIDTH = 104;
 const SCORE_WIDTH = 108;
-const SCORER_COLUMN_WIDTH = 136;
+const SCORER_COLUMN_WIDTH = 144;
 const SCORER_AREA_HEIGHT = 130;
 const MAX_SCORER_SIZE = 18;
 /** Line height per unit of font size, with the gap between lines. */
@@ -30,7 +31,12 @@ export function ResultCard({ summary: { match, home, away }, events }: ResultCar
   const homeLines = listScorerLines(events, match.homeTeamId);
   const awayLines = listScorerLines(events, match.awayTeamId);
   const lineCount = Math.max(homeLines.length, awayLines.length);
-  const scorerSize = Math.min(MAX_SCORER_SIZE, SCORER_AREA_HEIGHT / lineCount / SCORER_LINE_RATIO);
+  const scorerSize = Math.min(
+    SCORER_AREA_HEIGHT / lineCount / SCORER_LINE_RATIO,
+    ...[...homeLines, ...awayLines].map((line) =>
+      fitFontSize(line, SCORER_COLUMN_WIDTH, MAX_SCORER_SIZE),
+    ),
+  );
   const shootout = formatShootout(match, home.name, away.name);
 
   return (
@@ -88,7 +94,7 @@ function ScorerColumn({ lines, size, alignItems }: ScorerColumnProps) {
   return (
     <View style={[styles.scorers, { alignItems, gap: size * 0.1 * CARD_UNIT }]}>
       {lines.map((line) => (
-        <CardText key={line} size={size} fitWidth={SCORER_COLUMN_WIDTH} color="textSecondary">
+        <CardText key={line} size={size}>
           {line}
         </CardText>
       ))}
@@ -114,6 +120,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  ball: { width: 32 * CARD_UNIT, alignItems: 'center', justifyContent: 'center' },
+  ball: { width: 28 * CARD_UNIT, alignItems: 'center', justifyContent: 'center' },
   scorers: { width: SCORER_COLUMN_WIDTH * CARD_UNIT },
 });
