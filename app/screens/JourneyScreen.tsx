@@ -1,18 +1,20 @@
+import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { RootScreenProps } from '@/app/navigation/routes';
 import { JourneyContent } from '@/components/journey/JourneyContent';
 import { JourneyHero } from '@/components/journey/JourneyHero';
-import { KnockedOutBanner } from '@/components/journey/KnockedOutBanner';
 import { FreshnessNotice } from '@/components/live/FreshnessNotice';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen } from '@/components/ui/Screen';
 import { SCREEN_MARGIN } from '@/constants/tokens';
 import { ThemeProvider, useTheme } from '@/contexts/ThemeContext';
 import { useTournament } from '@/contexts/TournamentContext';
-import { useFollowedTeam } from '@/hooks/useFollowState';
 import { useJourney } from '@/hooks/useJourney';
-import type { Team } from '@/lib/api/types';
+import type { Stage, Team } from '@/lib/api/types';
+
+/** Their steps are below the first screenful. */
+const LATE_STAGES: readonly Stage[] = ['SF', 'THIRD', 'FINAL'];
 
 export function JourneyScreen({ route }: RootScreenProps<'Journey'>) {
   const { teamId } = route.params;
@@ -27,14 +29,29 @@ export function JourneyScreen({ route }: RootScreenProps<'Journey'>) {
 
 function TeamJourney({ team }: { team: Team }) {
   const { colors } = useTheme();
-  const isFollowed = useFollowedTeam().id === team.id;
   const journeyState = useJourney(team);
+  const scrollRef = useRef<ScrollView>(null);
+  const isPositioned = useRef(false);
+
+  function scrollToNextStep(): void {
+    if (!journeyState.data || isPositioned.current) return;
+    isPositioned.current = true;
+    const nextStep = journeyState.data.steps.find(({ state }) => state === 'NEXT');
+    if (nextStep && LATE_STAGES.includes(nextStep.stage)) {
+      scrollRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
   return (
     <Screen heroColor={colors.teamPrimary} isHeroFixed>
       <JourneyHero team={team} journey={journeyState.data} />
-      <ScrollView refreshControl={<PullToRefresh />} contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollRef}
+        onContentSizeChange={scrollToNextStep}
+        refreshControl={<PullToRefresh />}
+        contentContainerStyle={styles.content}
+      >
         {journeyState.data && <FreshnessNotice resource={journeyState} />}
-        {isFollowed && team.eliminated && <KnockedOutBanner style={styles.banner} />}
         <JourneyContent team={team} state={journeyState} />
       </ScrollView>
     </Screen>
@@ -43,5 +60,4 @@ function TeamJourney({ team }: { team: Team }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
-  banner: { marginTop: 14 },
 });

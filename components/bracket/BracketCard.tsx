@@ -89,6 +89,6 @@ export function BracketCard({ match: snapshotMatch, isWide }: { match: Match; is
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 8, paddingVertical: 6, borderWidth: 2, borderRadius: 14 },
-  wideCard: { gap: 8, padding: 12 },
+  wideCard: { gap: 8, paddingHorizontal: 14, paddingVertical: 12 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

@@ -24,7 +24,7 @@ export function BracketSide({ side, projectedTeam, hasScore, isLive, isWide }: B
 
   if (!team) {
     return (
-      <View style={styles.side}>
+      <View style={[styles.side, isWide && styles.wideSide]}>
         {(isWide || density === 'regular') && <Flag team={undefined} size={isWide ? 30 : 20} />}
         <ChartText
           variant={isWide ? 'bodyStrong' : 'micro'}
@@ -38,7 +38,7 @@ export function BracketSide({ side, projectedTeam, hasScore, isLive, isWide }: B
   }
 
   return (
-    <View style={styles.side}>
+    <View style={[styles.side, isWide && styles.wideSide]}>
       <Flag team={team} size={isWide ? 30 : 20} />
       <ChartText variant={isWide ? 'heading' : 'captionStrong'} color={color} style={styles.name}>
         {hasRoomForName ? team.name : team.code}
@@ -55,5 +55,6 @@ export function BracketSide({ side, projectedTeam, hasScore, isLive, isWide }: B
 
 const styles = StyleSheet.create({
   side: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
+  wideSide: { gap: 10 },
   name: { flex: 1 },
 });

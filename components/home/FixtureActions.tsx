@@ -31,5 +31,5 @@ export function FixtureActions({ team }: { team: Team }) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 12 },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, paddingHorizontal: 8 },
 });

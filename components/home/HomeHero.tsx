@@ -67,7 +67,7 @@ function ChampionPanel({ final, teamId }: { final: Match; teamId: number }) {
   const isChampion = final.winnerTeamId === teamId;
   return (
     <HeroPanel
-      label={homeStrings.overLabel}
+      label={isChampion ? homeStrings.journeyComplete : homeStrings.overLabel}
       title={isChampion ? homeStrings.championsTitle : homeStrings.overTitle(winner.name)}
       detail={homeStrings.finalWon(loser.name)}
       emblem={

@@ -9,14 +9,18 @@ import { Touchable } from '@/components/ui/Touchable';
 import { commonStrings } from '@/constants/strings/common';
 import { matchStrings } from '@/constants/strings/match';
 import { SCREEN_MARGIN, textVariants } from '@/constants/tokens';
+import { useFollowedTeam } from '@/hooks/useFollowState';
 import type { Journey, Team } from '@/lib/api/types';
 import { fitFontSize } from '@/lib/cards/fitFontSize';
-import { formatJourneyHeadline, formatTeamStatus } from '@/lib/journey/format';
+import { formatJourneyHeadline } from '@/lib/journey/format';
+
+import { KnockedOutBanner } from './KnockedOutBanner';
 
 export function JourneyHero({ team, journey }: { team: Team; journey: Journey | undefined }) {
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
-  const headline = journey ? formatJourneyHeadline(journey, team) : formatTeamStatus(journey, team);
+  const isFollowed = useFollowedTeam().id === team.id;
+  const headline = formatJourneyHeadline(journey, team);
   const fontSize = fitFontSize(headline, width - 2 * SCREEN_MARGIN, textVariants.title.fontSize);
   return (
     <Hero style={styles.hero}>
@@ -41,6 +45,7 @@ export function JourneyHero({ team, journey }: { team: Team; journey: Journey | 
       >
         {headline}
       </Text>
+      {isFollowed && team.eliminated && <KnockedOutBanner style={styles.banner} />}
     </Hero>
   );
 }
@@ -48,5 +53,6 @@ export function JourneyHero({ team, journey }: { team: Team; journey: Journey | 
 const styles = StyleSheet.create({
   hero: { gap: 0, paddingHorizontal: 0, paddingTop: 0, paddingBottom: 8 },
   flagButton: { padding: 6, marginRight: 4 },
+  banner: { marginHorizontal: SCREEN_MARGIN, marginVertical: 6 },
   headline: { paddingHorizontal: SCREEN_MARGIN },
 });

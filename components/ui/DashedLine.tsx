@@ -1,4 +1,4 @@
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 interface DashedLineProps {
@@ -17,7 +17,7 @@ export function DashedLine({ direction, color, thickness, style }: DashedLinePro
     : { x1: '50%', x2: '50%', y1: 0, y2: '100%' };
   return (
     <View style={[isHorizontal ? { height: thickness } : { width: thickness }, style]}>
-      <Svg width="100%" height="100%" style={{ position: 'absolute' }}>
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Line {...ends} stroke={color} strokeWidth={thickness} strokeDasharray="4 4" />
       </Svg>
     </View>

@@ -3,7 +3,7 @@ export const homeStrings = {
   live: 'Live',
   latestResult: 'Latest result',
   openingMatch: 'Opening match',
-  kickoffDue: 'Soon',
+  kickoffDue: 'Due now',
   countdown: {
     days: (days: number, hours: number) => `${days}d ${hours}h`,
     hours: (hours: number, minutes: number) => `${hours}h ${minutes}m`,
@@ -14,7 +14,8 @@ export const homeStrings = {
   waitingDetail: 'The eight best third-placed teams go through.',
   undecidedTitle: 'Opponent to be decided',
   undecidedDetail: 'The other groups settle who, where and when.',
-  championsLabel: '2026 winners',
+  championsStatus: '2026 winners',
+  journeyComplete: 'Journey complete',
   championsTitle: 'Champions',
   overLabel: 'Tournament over',
   overTitle: (teamName: string) => `${teamName} are champions`,

@@ -31,6 +31,7 @@ export const journeyStrings = {
   knockedOutBanner: 'Knocked out — follow another team',
   waiting: 'Waiting on other groups',
   outOfTournament: 'Out of the tournament',
+  defaultHeadline: 'The road to the final',
   startsIn: (group: string) => `It starts in Group ${group}`,
   worldRanking: (rank: number) => `World no. ${rank}`,
   rankInGroup: (rank: number, group: string) => `${formatRank(rank)} in Group ${group}`,

@@ -26,7 +26,7 @@ export const wallChartStrings = {
   },
   bracket: {
     matchName: (matchId: number) => `Match ${matchId}`,
-    projectionSubtitle: 'Fill open places from the live tables',
+    projectionSubtitle: 'From the live tables',
     champions: 'Champions',
   },
 };

@@ -8,7 +8,9 @@ import type { ProjectedRoute } from './types';
 const MINUTE_MS = 60_000;
 
 /** The Journey's title: "Three wins from the title". */
-export function formatJourneyHeadline(journey: Journey, team: Team): string {
+export function formatJourneyHeadline(journey: Journey | undefined, team: Team): string {
+  if (!journey)
+    return team.eliminated ? journeyStrings.outOfTournament : journeyStrings.defaultHeadline;
   const { status, stage, groupRank, winsToTitle, finalPosition } = journey;
   const positionName = finalPosition && journeyStrings.finalPositions[finalPosition - 1];
   if (positionName) return positionName;
@@ -30,7 +32,7 @@ export function formatTeamStatus(journey: Journey | undefined, team: Team): stri
     return `${groupName} · ${journeyStrings.worldRanking(team.worldRanking)}`;
   }
   if (status === 'WAITING') return journeyStrings.rankInGroup(groupRank, team.group);
-  if (status === 'CHAMPIONS') return homeStrings.championsLabel;
+  if (status === 'CHAMPIONS') return homeStrings.championsStatus;
   if (status !== 'KNOCKOUT') return formatJourneyHeadline(journey, team);
   if (stage === 'R32' && isGroupRankCertain) {
     if (groupRank === 1) return journeyStrings.groupWinners(team.group);
@@ -39,7 +41,7 @@ export function formatTeamStatus(journey: Journey | undefined, team: Team): stri
   return journeyStrings.throughTo(journeyStrings.stagePhrases[stage]);
 }
 
-/** "3d 4h", "20h 42m", "42 min", or "Soon" once the kick-off time has passed. */
+/** "3d 4h", "20h 42m", "42 min", or "Due now" once the kick-off time has passed. */
 export function formatCountdown(remainingMs: number): string {
   const minutes = Math.ceil(remainingMs / MINUTE_MS);
   const hours = Math.floor(minutes / 60);

@@ -8,7 +8,7 @@ const BRAZIL_ID = 9;
 function listAncestorFills(text: string) {
   const fills = [];
   for (let element = screen.getByText(text).parent; element; element = element.parent) {
-    fills.push(element.props.style?.backgroundColor);
+    fills.push(element.props.style?.backgroundColor?.toUpperCase());
   }
   return fills;
 }

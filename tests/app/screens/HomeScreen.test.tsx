@@ -17,7 +17,7 @@ describe('the hero', () => {
     ['last-group-matchday', 'iran', /Waiting on other groups\. The eight best/],
     ['last-group-matchday', 'argentina', /^Live: Jordan 0, Argentina 1, 27 minutes/],
     ['team-eliminated', 'brazil', BANNER],
-    ['after-final', 'spain', /^Tournament over: Champions\. They beat Argentina/],
+    ['after-final', 'spain', /^Journey complete: Champions\. They beat Argentina/],
     ['after-final', 'scotland', /^Tournament over: Spain are champions/],
   ] as const)('at %s for %s reads %s', async (checkpoint, teamKey, expectedName) => {
     await renderApp({ teamId: TEAM_IDS[teamKey], backend: createBackendStub({ checkpoint }) });

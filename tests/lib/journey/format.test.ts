@@ -43,8 +43,8 @@ it('does not name a team group winners while its rank can change', () => {
 });
 
 it.each([
-  [-5, 'Soon'],
-  [0, 'Soon'],
+  [-5, 'Due now'],
+  [0, 'Due now'],
   [0.5, '1 min'],
   [59, '59 min'],
   [60, '1h 0m'],
