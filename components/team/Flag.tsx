@@ -27,7 +27,8 @@ export function Flag({ team, size, hasRing }: FlagProps) {
   return (
     <View aria-hidden style={[circle, styles.flag, { backgroundColor: colors.surfaceRaised }]}>
       {source ? (
-        <Image source={source} style={circle} cachePolicy="memory-disk" />
+        // The key drops the previous flag at once; expo-image keeps it until the next one loads.
+        <Image key={team.id} source={source} style={circle} cachePolicy="memory-disk" />
       ) : (
         <Text variant="figure" allowFontScaling={false} style={initialsStyle}>
           {team.code}

@@ -20,7 +20,9 @@ const settingsSchema = object({
   notifyGoals: boolean().default(false),
   notifyVar: boolean().default(false),
   scope: string().oneOf(ALERT_SCOPES).default('MY_TEAM'),
-  spoilerDelaySeconds: number().oneOf(SPOILER_DELAYS_SECONDS).default(0),
+  spoilerDelaySeconds: number<(typeof SPOILER_DELAYS_SECONDS)[number]>()
+    .oneOf(SPOILER_DELAYS_SECONDS)
+    .default(0),
   adsRemoved: boolean().default(false),
   trackingConsent: boolean().default(false),
   /** Calendar event id by match id. */
