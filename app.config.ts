@@ -38,7 +38,10 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: NIGHT_BLUE },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: AMBER, defaultChannel: 'GOAL' }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: AMBER, defaultChannel: 'GOAL' },
+    ],
     [
       'expo-calendar',
       {
