@@ -8,6 +8,7 @@ import { ThirdPlaceView } from '@/components/standings/ThirdPlaceView';
 import { TabHeader } from '@/components/team/TabHeader';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useChartLayout } from '@/components/wallChart/useChartLayout';
 import { commonStrings } from '@/constants/strings/common';
 import { wallChartStrings } from '@/constants/strings/wallChart';
 import { SCREEN_MARGIN } from '@/constants/tokens';
@@ -15,19 +16,18 @@ import { useFollowedTeam } from '@/hooks/useFollowState';
 
 type ChartView = keyof typeof wallChartStrings.views;
 
-const VIEW_OPTIONS = (['GROUPS', 'THIRD_PLACE', 'KNOCKOUT'] as const).map((value) => ({
-  value,
-  label: wallChartStrings.views[value],
-}));
+const VIEWS: readonly ChartView[] = ['GROUPS', 'THIRD_PLACE', 'KNOCKOUT'];
 
 export function WallChartScreen() {
   const [view, setView] = useState<ChartView>('GROUPS');
   const team = useFollowedTeam();
+  const { density } = useChartLayout();
+  const labels = density === 'narrow' ? wallChartStrings.narrowViews : wallChartStrings.views;
   return (
     <Screen>
       <TabHeader title={commonStrings.tabs.WallChart} />
       <SegmentedControl
-        options={VIEW_OPTIONS}
+        options={VIEWS.map((value) => ({ value, label: labels[value] }))}
         selectedValue={view}
         onChange={setView}
         style={styles.views}

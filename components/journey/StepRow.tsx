@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { OutcomeBadge } from '@/components/match/OutcomeBadge';
 import { Flag } from '@/components/team/Flag';
@@ -23,6 +23,9 @@ import {
 import { getTeamPerspective } from '@/lib/match/outcome';
 import { hasStarted, isInProgress } from '@/lib/match/status';
 
+/** Fits the longest word of any team name. With less room, the score moves below the name. */
+const MIN_NAME_WIDTH = 88;
+
 interface StepRowProps {
   step: JourneyStep;
   match: Match;
@@ -33,6 +36,7 @@ interface StepRowProps {
 export function StepRow({ step, match: snapshotMatch, teamId }: StepRowProps) {
   const navigation = useNavigation();
   const formatter = useDateFormatter();
+  const { fontScale } = useWindowDimensions();
   const nowMs = useNow();
   const { findTeam } = useTournament();
   const latestMatch = useLatestMatch(snapshotMatch);
@@ -63,33 +67,37 @@ export function StepRow({ step, match: snapshotMatch, teamId }: StepRowProps) {
       style={styles.row}
     >
       <Flag team={opponent} size={28} />
-      <View style={styles.texts}>
-        <Text variant="bodyStrong" color={opponent ? 'textPrimary' : 'textSecondary'}>
-          {name}
-        </Text>
-        {projectedOpponent && (
-          <View style={styles.projection}>
-            <Flag team={projectedOpponent} size={16} />
-            <Text variant="captionStrong" style={styles.projectionText}>
-              {projection}
+      <View style={styles.content}>
+        <View style={[styles.texts, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
+          <Text variant="bodyStrong" color={opponent ? 'textPrimary' : 'textSecondary'}>
+            {name}
+          </Text>
+          {projectedOpponent && (
+            <View style={styles.projection}>
+              <Flag team={projectedOpponent} size={16} />
+              <Text variant="captionStrong" style={styles.projectionText}>
+                {projection}
+              </Text>
+            </View>
+          )}
+          {isScheduled ? (
+            <Text variant="caption" color="textSecondary">
+              {day} · {match.city}
             </Text>
+          ) : (
+            <StatusLine match={match} />
+          )}
+        </View>
+        {hasStarted(match) && (
+          <View style={styles.result}>
+            <Text variant="score" color={isInProgress(match) ? 'statusLive' : 'textPrimary'}>
+              {formatScore(match.homeGoals, match.awayGoals)}
+            </Text>
+            {outcome && <OutcomeBadge outcome={outcome} />}
           </View>
         )}
-        {isScheduled ? (
-          <Text variant="caption" color="textSecondary">
-            {day} · {match.city}
-          </Text>
-        ) : (
-          <StatusLine match={match} />
-        )}
+        {isScheduled && step.state === 'NEXT' && <Text variant="figure">{time}</Text>}
       </View>
-      {hasStarted(match) && (
-        <Text variant="score" color={isInProgress(match) ? 'statusLive' : 'textPrimary'}>
-          {formatScore(match.homeGoals, match.awayGoals)}
-        </Text>
-      )}
-      {outcome && <OutcomeBadge outcome={outcome} />}
-      {isScheduled && step.state === 'NEXT' && <Text variant="figure">{time}</Text>}
     </Touchable>
   );
 }
@@ -114,7 +122,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 8,
   },
-  texts: { flex: 1, gap: 1 },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 1 },
+  result: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   projection: { flexDirection: 'row', alignItems: 'center', gap: 5, paddingVertical: 1 },
   projectionText: { flexShrink: 1 },
 });

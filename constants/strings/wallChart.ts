@@ -1,5 +1,6 @@
 export const wallChartStrings = {
   views: { GROUPS: 'Groups', THIRD_PLACE: 'Third place', KNOCKOUT: 'Knockout' },
+  narrowViews: { GROUPS: 'Groups', THIRD_PLACE: 'Thirds', KNOCKOUT: 'Knockout' },
   columns: {
     played: { short: 'P', spoken: 'played' },
     won: { short: 'W', spoken: 'won' },

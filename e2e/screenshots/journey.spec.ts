@@ -18,7 +18,7 @@ const MINUTES_PER_DAY = 1_440;
 
 type CaptureScreen = (name: string) => Promise<void>;
 
-async function selectTab(page: Page, name: string): Promise<void> {
+async function selectTab(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('tab', { name, exact: true }).click();
 }
 
@@ -34,7 +34,7 @@ async function captureHomeAndJourney(page: Page, captureScreen: CaptureScreen, s
 async function captureWallChart(page: Page, captureScreen: CaptureScreen, state: string) {
   await selectTab(page, 'Wall Chart');
   await captureScreen(`groups-${state}`);
-  await selectTab(page, 'Third place');
+  await selectTab(page, /^Third/);
   await captureScreen(`third-place-${state}`);
   await selectTab(page, 'Knockout');
   await captureScreen(`bracket-${state}`);
