@@ -108,6 +108,7 @@ export function SheetBench({ team, sheet, events }: TeamSheetProps) {
               player={player}
               subtitle={squadStrings.positions[player.position].singular}
               badge={badge}
+              hasChevron={!badge}
               onPress={() =>
                 navigation.navigate('Player', { teamId: team.id, playerId: player.id })
               }

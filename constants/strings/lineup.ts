@@ -46,7 +46,7 @@ export const lineupStrings = {
   wholeSquad: 'Whole squad',
   swap: 'Swap',
   move: 'Move here',
-  alreadyPicked: 'Already in your XI',
+  alreadyPicked: 'In your XI',
   removePlayer: 'Leave this position empty',
   mismatchTitle: (name: string, position: Position) => `Play ${name} ${positionPhrases[position]}?`,
   mismatchMessage: (position: Position) => `He usually plays ${positionPhrases[position]}.`,
