@@ -52,7 +52,10 @@ export function AlertCard({ message, onOpenMatch, onDismiss }: AlertCardProps) {
       role="alert"
       style={[
         styles.banner,
-        { backgroundColor: colors.surface, borderColor: colors.divider },
+        {
+          backgroundColor: colors.surface,
+          borderColor: colors[isCorrection ? 'statusError' : 'teamAccent'],
+        },
         { top: top + SCREEN_INSET, transform: [{ translateY }] },
       ]}
     >

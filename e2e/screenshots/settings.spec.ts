@@ -20,8 +20,8 @@ const BANNERS: Record<string, PushMessage> = {
     data: { eventId: 'kickoff', matchId: 70, type: 'KICKOFF' },
   },
   goal: {
-    title: 'Goal! Jordan 0–2 Argentina',
-    body: "Lautaro Martínez 31' (penalty) for Argentina",
+    title: 'Goal! Jordan 0–1 Argentina',
+    body: "Lautaro Martínez 26' (penalty) for Argentina",
     data: { eventId: 'goal', matchId: 70, type: 'GOAL' },
   },
   correction: {

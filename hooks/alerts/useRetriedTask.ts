@@ -30,7 +30,8 @@ export function useRetriedTask(task: () => Promise<void>): { hasFailed: boolean 
       try {
         await task();
         setHasFailed(false);
-      } catch {
+      } catch (error) {
+        console.warn(`Task failed and will be retried: ${String(error)}`);
         setHasFailed(true);
         if (!isSuperseded) timeoutId = setTimeout(queueRun, RETRY_INTERVAL_MS);
       }

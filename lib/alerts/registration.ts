@@ -19,7 +19,9 @@ const registrationSchema: ObjectSchema<Registration> = object({
   notifyKickoff: booleanField,
   notifyGoals: booleanField,
   notifyVar: booleanField,
-  spoilerDelaySeconds: number().oneOf(SPOILER_DELAYS_SECONDS).required(),
+  spoilerDelaySeconds: number<Registration['spoilerDelaySeconds']>()
+    .oneOf(SPOILER_DELAYS_SECONDS)
+    .required(),
 });
 
 export const credentialsSchema: ObjectSchema<Credentials> = object({

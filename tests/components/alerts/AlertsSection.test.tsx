@@ -90,6 +90,7 @@ it('shows the toggle off with an explanation when the permission is revoked', as
 });
 
 it('says that a change is not saved while the server is unreachable', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   const { backend } = await openSettings();
   backend.setFault('offline');
 

@@ -88,48 +88,54 @@ it('sends no request on a restart without changes', async () => {
   expect(backend.requests.filter(({ path }) => path.startsWith('/devices'))).toHaveLength(1);
 });
 
-it('retries a failed change', async () => {
-  const { backend } = await openSettings();
-  backend.overrideResponse('/devices/me', { status: 503 });
-  await pressTab('All matches');
+describe('after a failure', () => {
+  beforeEach(() => {
+    jest.spyOn(console, 'warn').mockImplementation();
+  });
 
-  backend.overrideResponse('/devices/me', null);
-  await advanceTime(RETRY_INTERVAL_MS);
+  it('retries a failed change', async () => {
+    const { backend } = await openSettings();
+    backend.overrideResponse('/devices/me', { status: 503 });
+    await pressTab('All matches');
 
-  expect(backend.devices.listRegistrations()).toMatchObject([{ scope: 'ALL' }]);
-});
+    backend.overrideResponse('/devices/me', null);
+    await advanceTime(RETRY_INTERVAL_MS);
 
-it('deletes on the next launch a registration that was turned off while offline', async () => {
-  const { backend, restartApp } = await openSettings();
-  backend.setFault('offline');
-  await pressSwitch('Goals');
+    expect(backend.devices.listRegistrations()).toMatchObject([{ scope: 'ALL' }]);
+  });
 
-  backend.setFault(null);
-  await restartApp();
+  it('deletes on the next launch a registration that was turned off while offline', async () => {
+    const { backend, restartApp } = await openSettings();
+    backend.setFault('offline');
+    await pressSwitch('Goals');
 
-  expect(backend.devices.listRegistrations()).toEqual([]);
-});
+    backend.setFault(null);
+    await restartApp();
 
-it('sends the latest change after a slow request has timed out', async () => {
-  const { backend } = await openSettings();
-  backend.setFault('slow');
-  await pressTab('30 s');
-  backend.setFault(null);
+    expect(backend.devices.listRegistrations()).toEqual([]);
+  });
 
-  await pressTab('2 min');
-  await advanceTime(10_000);
+  it('sends the latest change after a slow request has timed out', async () => {
+    const { backend } = await openSettings();
+    backend.setFault('slow');
+    await pressTab('30 s');
+    backend.setFault(null);
 
-  expect(backend.devices.listRegistrations()).toMatchObject([{ spoilerDelaySeconds: 120 }]);
-});
+    await pressTab('2 min');
+    await advanceTime(10_000);
 
-it('registers after a failed token request succeeds on retry', async () => {
-  const backend = createBackendStub();
-  const push = new FakePushGateway();
-  jest.spyOn(push, 'getToken').mockRejectedValueOnce(new Error('FCM is unreachable'));
-  await renderAppWithAlerts({ backend, gateways: { push } });
-  expect(backend.devices.listRegistrations()).toEqual([]);
+    expect(backend.devices.listRegistrations()).toMatchObject([{ spoilerDelaySeconds: 120 }]);
+  });
 
-  await advanceTime(RETRY_INTERVAL_MS);
+  it('registers after a failed token request succeeds on retry', async () => {
+    const backend = createBackendStub();
+    const push = new FakePushGateway();
+    jest.spyOn(push, 'getToken').mockRejectedValueOnce(new Error('FCM is unreachable'));
+    await renderAppWithAlerts({ backend, gateways: { push } });
+    expect(backend.devices.listRegistrations()).toEqual([]);
 
-  expect(backend.devices.listRegistrations()).toHaveLength(1);
+    await advanceTime(RETRY_INTERVAL_MS);
+
+    expect(backend.devices.listRegistrations()).toHaveLength(1);
+  });
 });
