@@ -14,7 +14,7 @@ REQUEST_HEADERS = {
 
 
 @dataclass(frozen=True)
-class FeedDocument:
+class FeedResponse:
     url: str
     body: bytes
     content_type: str
@@ -22,7 +22,7 @@ class FeedDocument:
     last_modified: str
 
 
-def download_feed(url: str, *, etag: str, last_modified: str) -> FeedDocument | None:
+def download_feed(url: str, *, etag: str, last_modified: str) -> FeedResponse | None:
     """Return None when the feed has not changed since the response with these validators."""
     validators = {"If-None-Match": etag, "If-Modified-Since": last_modified}
     headers = REQUEST_HEADERS | {
@@ -37,7 +37,7 @@ def download_feed(url: str, *, etag: str, last_modified: str) -> FeedDocument | 
                 return None
             if response.status_code != httpx.codes.OK:
                 raise FeedError(f"response status is {response.status_code}")
-            return FeedDocument(
+            return FeedResponse(
                 url=str(response.url),
                 body=read_body(response, deadline),
                 content_type=response.headers.get("Content-Type", ""),

@@ -55,11 +55,11 @@ def fetch_feeds() -> FetchResult:
 def fetch_feed(outlet: str, url: str, classifier: StoryClassifier) -> int:
     """Return the number of items that were added or edited."""
     state, _ = FeedState.objects.get_or_create(url=url)
-    document = download_feed(url, etag=state.etag, last_modified=state.last_modified)
+    response = download_feed(url, etag=state.etag, last_modified=state.last_modified)
     entries = []
-    if document is not None:
-        entries = parse_feed(document)
-        state.etag, state.last_modified = document.etag, document.last_modified
+    if response is not None:
+        entries = parse_feed(response)
+        state.etag, state.last_modified = response.etag, response.last_modified
     state.is_failing = False
     # The validators commit with the items, or a 304 response could hide items never stored.
     with transaction.atomic():

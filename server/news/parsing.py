@@ -10,7 +10,7 @@ import feedparser
 from django.utils.text import Truncator
 
 from news.dates import parse_feed_date
-from news.download import FeedDocument
+from news.download import FeedResponse
 from news.errors import FeedError
 from news.links import calculate_item_id, parse_http_url, remove_tracking
 
@@ -37,16 +37,16 @@ class FeedEntry:
     published_at: datetime | None
 
 
-def parse_feed(document: FeedDocument) -> list[FeedEntry]:
+def parse_feed(response: FeedResponse) -> list[FeedEntry]:
     """Return one entry per article, the first that the feed lists."""
-    headers = {"content-type": document.content_type, "content-location": document.url}
+    headers = {"content-type": response.content_type, "content-location": response.url}
     try:
         # feedparser opens a bytes argument as a file name, so the body is passed as a stream.
-        feed = feedparser.parse(BytesIO(document.body), response_headers=headers)
+        feed = feedparser.parse(BytesIO(response.body), response_headers=headers)
     except (ValueError, OverflowError) as error:
         raise FeedError(f"response body is malformed: {error!r}") from error
     if not feed.get("version"):
-        raise FeedError(f"response of type {document.content_type!r} is not RSS or Atom")
+        raise FeedError(f"response of type {response.content_type!r} is not RSS or Atom")
 
     entries_by_id: dict[str, FeedEntry] = {}
     for entry in filter(None, map(parse_entry, feed.entries[:MAX_ENTRY_COUNT])):

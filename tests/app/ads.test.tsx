@@ -42,6 +42,17 @@ describe('banner', () => {
     expect(queryAdStrip()).toHaveStyle({ height });
   });
 
+  it('opens the screen that it advertises', async () => {
+    const ads = new FakeAdsGateway();
+    const banner = { headline: 'Headline', detail: 'Detail', destination: 'JOURNEY' };
+    jest.spyOn(ads, 'loadBanner').mockResolvedValue(banner);
+    await startApp({ gateways: { ads } });
+
+    await press(screen.getByRole('link', { name: 'Advertisement. Headline. Detail' }));
+
+    expect(screen.getByRole('heading', { name: 'Brazil’s journey' })).toBeOnTheScreen();
+  });
+
   it('requests no ad once ads are removed', async () => {
     const { gateways } = await startApp({ settings: { adsRemoved: true } });
 

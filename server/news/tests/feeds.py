@@ -2,7 +2,7 @@
 
 from xml.sax.saxutils import escape
 
-from news.download import FeedDocument
+from news.download import FeedResponse
 from news.parsing import parse_feed
 
 FEED_URL = "http://127.0.0.1/feeds/first"
@@ -32,4 +32,4 @@ def build_rss(*items, encoding="utf-8"):
 
 def parse_body(body, content_type="application/rss+xml"):
     content = body.encode() if isinstance(body, str) else body
-    return parse_feed(FeedDocument(FEED_URL, content, content_type, etag="", last_modified=""))
+    return parse_feed(FeedResponse(FEED_URL, content, content_type, etag="", last_modified=""))

@@ -17,7 +17,7 @@ def seeded_rows(django_db_setup, django_db_blocker):
 
 
 @pytest.fixture(scope="module")
-def classify(seeded_rows):
+def classify_title(seeded_rows):
     teams, players = seeded_rows
     classifier = StoryClassifier(teams, players)
     codes_by_id = {team.id: team.code for team in teams}
@@ -53,8 +53,8 @@ def classify(seeded_rows):
         ("Tuchel signs England contract", ["ENG"]),
     ],
 )
-def test_nations_are_tagged_by_name_and_alias(classify, title, expected_codes):
-    assert classify(title) == expected_codes
+def test_nations_are_tagged_by_name_and_alias(classify_title, title, expected_codes):
+    assert classify_title(title) == expected_codes
 
 
 @pytest.mark.parametrize(
@@ -71,8 +71,8 @@ def test_nations_are_tagged_by_name_and_alias(classify, title, expected_codes):
         ("Son of a legend just wants room at the World Cup", []),
     ],
 )
-def test_only_unambiguous_squad_names_tag_a_nation(classify, title, expected_codes):
-    assert classify(title) == expected_codes
+def test_only_unambiguous_squad_names_tag_a_nation(classify_title, title, expected_codes):
+    assert classify_title(title) == expected_codes
 
 
 @pytest.mark.parametrize(
@@ -87,7 +87,7 @@ def test_only_unambiguous_squad_names_tag_a_nation(classify, title, expected_cod
         ("England beat Australia in T20 World Cup", ""),
         ("Arsenal agree £60m deal for Spain midfielder Zubimendi", ""),
         ("Liverpool sign World Cup star Wirtz", ""),
-        ("Transfer news: Brazil winger wanted", ""),
+        ("Transfer news: Brazil winger on the move", ""),
         ("Bellingham scores as Real Madrid beat Getafe", ""),
         ("Haaland out for a month", "The Manchester City striker has an ankle injury."),
         ("Red Devils appoint new coach", ""),
@@ -96,36 +96,42 @@ def test_only_unambiguous_squad_names_tag_a_nation(classify, title, expected_cod
         ("Bolton appoint Ferguson", ""),
     ],
 )
-def test_story_about_something_else_is_dropped(classify, title, summary):
-    assert classify(title, summary) is None
+def test_story_about_something_else_is_dropped(classify_title, title, summary):
+    assert classify_title(title, summary) is None
 
 
-def test_tournament_story_needs_no_nation(classify):
-    assert classify("World Cup ticket prices fall") == []
+def test_tournament_story_needs_no_nation(classify_title):
+    assert classify_title("World Cup ticket prices fall") == []
 
 
-def test_summary_supplies_the_tags_when_the_title_has_none(classify):
-    assert classify("Five things we learned", "Japan impressed against Sweden.") == ["JPN", "SWE"]
+def test_summary_supplies_the_tags_when_the_title_has_none(classify_title):
+    assert classify_title("Five things we learned", "Japan impressed against Sweden.") == [
+        "JPN",
+        "SWE",
+    ]
 
 
-def test_summary_adds_no_tag_to_those_of_the_title(classify):
-    assert classify("England name their team", "They face Croatia, who beat Ghana.") == ["ENG"]
+def test_summary_adds_no_tag_to_those_of_the_title(classify_title):
+    assert classify_title("England name their team", "They face Croatia, who beat Ghana.") == [
+        "ENG"
+    ]
 
 
-def test_every_nation_is_tagged_by_its_name(classify, seeded_rows):
+def test_every_nation_is_tagged_by_its_name(classify_title, seeded_rows):
     teams, _ = seeded_rows
 
-    assert [classify(f"{team.name} win") for team in teams] == [[team.code] for team in teams]
+    assert [classify_title(f"{team.name} win") for team in teams] == [[team.code] for team in teams]
 
 
-def test_no_full_name_tags_another_nation(classify, seeded_rows):
+def test_no_full_name_tags_another_nation(classify_title, seeded_rows):
     teams, players = seeded_rows
     codes_by_id = {team.id: team.code for team in teams}
 
     mistagged_names = [
         player.name
         for player in players
-        if classify(f"World Cup: {player.name} scores") not in ([], [codes_by_id[player.team_id]])
+        if classify_title(f"World Cup: {player.name} scores")
+        not in ([], [codes_by_id[player.team_id]])
     ]
 
     assert mistagged_names == []

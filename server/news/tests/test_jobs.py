@@ -19,19 +19,19 @@ SECOND_FEED_URL = "http://127.0.0.1/feeds/second"
 
 
 @pytest.fixture(autouse=True)
-def england(db, settings, time_machine):
+def england_team(db, settings, time_machine):
     time_machine.move_to(NOW, tick=False)
     settings.NEWS_FEEDS = {"First": FEED_URL}
     return TeamFactory(name="England")
 
 
 @pytest.fixture
-def feed(respx_mock):
+def feed_route(respx_mock):
     return respx_mock.get(FEED_URL).respond(text=build_rss(build_rss_item()))
 
 
 @pytest.fixture
-def second_feed(respx_mock, settings):
+def second_route(respx_mock, settings):
     settings.NEWS_FEEDS = {"First": FEED_URL, "Second": SECOND_FEED_URL}
     return respx_mock.get(SECOND_FEED_URL).respond(text=build_rss())
 
@@ -47,29 +47,29 @@ def count_published_changes(monkeypatch, django_capture_on_commit_callbacks):
     return run_and_count
 
 
-def fetch_items(feed, *items):
-    feed.respond(text=build_rss(*items))
+def fetch_items(feed_route, *items):
+    feed_route.respond(text=build_rss(*items))
     fetch_feeds()
     return list(NewsItem.objects.order_by("url"))
 
 
-def test_story_is_stored_with_outlet_and_tags(feed, england):
-    [item] = fetch_items(feed, build_rss_item())
+def test_story_is_stored_with_outlet_and_tags(feed_route, england_team):
+    [item] = fetch_items(feed_route, build_rss_item())
 
     assert (item.outlet, item.title, item.team_ids) == (
         "First",
         "England beat Croatia",
-        [england.id],
+        [england_team.id],
     )
 
 
-def test_story_about_something_else_is_not_stored(feed):
-    assert fetch_items(feed, build_rss_item(title="England women name squad")) == []
+def test_story_about_something_else_is_not_stored(feed_route):
+    assert fetch_items(feed_route, build_rss_item(title="England women name squad")) == []
 
 
-def test_urls_of_one_article_give_one_item(feed):
+def test_urls_of_one_article_give_one_item(feed_route):
     items = fetch_items(
-        feed,
+        feed_route,
         build_rss_item(link="https://outlet.example/a?utm_source=rss#0"),
         build_rss_item(link="https://outlet.example/a#3", title="England beat Croatia late on"),
         build_rss_item(link="https://outlet.example/story?id=1"),
@@ -83,18 +83,18 @@ def test_urls_of_one_article_give_one_item(feed):
     ]
 
 
-def test_edited_title_replaces_the_stored_one(feed):
-    fetch_items(feed, build_rss_item(link="https://outlet.example/a?utm_source=rss#0"))
+def test_edited_title_replaces_the_stored_one(feed_route):
+    fetch_items(feed_route, build_rss_item(link="https://outlet.example/a?utm_source=rss#0"))
 
-    [item] = fetch_items(feed, build_rss_item("England win", "https://outlet.example/a#3"))
+    [item] = fetch_items(feed_route, build_rss_item("England win", "https://outlet.example/a#3"))
 
     assert item.title == "England win"
 
 
-def test_article_in_two_feeds_keeps_its_first_outlet(feed, second_feed):
-    second_feed.respond(text=build_rss(build_rss_item(title="England win")))
+def test_article_in_two_feeds_keeps_its_first_outlet(feed_route, second_route):
+    second_route.respond(text=build_rss(build_rss_item(title="England win")))
 
-    [item] = fetch_items(feed, build_rss_item())
+    [item] = fetch_items(feed_route, build_rss_item())
 
     assert (item.outlet, item.title) == ("First", "England beat Croatia")
 
@@ -107,11 +107,13 @@ def test_article_in_two_feeds_keeps_its_first_outlet(feed, second_feed):
         ("Sun, 21 Jun 2026 09:30:00 GMT", NOW),
     ],
 )
-def test_time_is_the_feed_date_or_the_time_first_seen(feed, time_machine, date, expected_time):
-    fetch_items(feed, build_rss_item(date=date))
+def test_time_is_the_feed_date_or_the_time_first_seen(
+    feed_route, time_machine, date, expected_time
+):
+    fetch_items(feed_route, build_rss_item(date=date))
     time_machine.shift(timedelta(hours=1))
 
-    [item] = fetch_items(feed, build_rss_item(title="England win", date=date))
+    [item] = fetch_items(feed_route, build_rss_item(title="England win", date=date))
 
     assert item.published_at == expected_time
 
@@ -119,44 +121,44 @@ def test_time_is_the_feed_date_or_the_time_first_seen(feed, time_machine, date, 
 @pytest.mark.parametrize(
     ("age", "expected_count"), [(timedelta(days=14), 1), (timedelta(days=14, seconds=1), 0)]
 )
-def test_item_is_kept_for_14_days(feed, time_machine, age, expected_count):
-    [item] = fetch_items(feed, build_rss_item())
+def test_item_is_kept_for_14_days(feed_route, time_machine, age, expected_count):
+    [item] = fetch_items(feed_route, build_rss_item())
     time_machine.move_to(item.published_at + age, tick=False)
 
-    assert len(fetch_items(feed, build_rss_item())) == expected_count
+    assert len(fetch_items(feed_route, build_rss_item())) == expected_count
 
 
-def test_item_stays_after_it_leaves_the_feed(feed):
-    fetch_items(feed, build_rss_item())
+def test_item_stays_after_it_leaves_the_feed(feed_route):
+    fetch_items(feed_route, build_rss_item())
 
-    assert len(fetch_items(feed)) == 1
+    assert len(fetch_items(feed_route)) == 1
 
 
-def test_thumbnail_is_registered_for_the_image_job(feed):
+def test_thumbnail_is_registered_for_the_image_job(feed_route):
     media_xml = '<media:thumbnail url="https://i.example/a.jpg"/>'
 
-    [item] = fetch_items(feed, build_rss_item(extra_xml=media_xml))
+    [item] = fetch_items(feed_route, build_rss_item(extra_xml=media_xml))
 
     assert (item.image.url, item.image.kind) == ("https://i.example/a.jpg", ImageKind.THUMBNAIL)
 
 
-def test_second_request_is_conditional(feed):
-    feed.respond(text=build_rss(), headers={"ETag": '"v1"', "Last-Modified": PUBLISHED_TEXT})
+def test_second_request_is_conditional(feed_route):
+    feed_route.respond(text=build_rss(), headers={"ETag": '"v1"', "Last-Modified": PUBLISHED_TEXT})
 
     fetch_feeds()
     fetch_feeds()
 
-    headers = feed.calls.last.request.headers
+    headers = feed_route.calls.last.request.headers
     assert (headers["If-None-Match"], headers["If-Modified-Since"]) == ('"v1"', PUBLISHED_TEXT)
 
 
-def test_validators_of_an_unreadable_response_are_not_stored(feed):
-    feed.respond(html="<html></html>", headers={"ETag": '"error-page"'})
+def test_validators_of_an_unreadable_response_are_not_stored(feed_route):
+    feed_route.respond(html="<html></html>", headers={"ETag": '"error-page"'})
 
     fetch_feeds()
     fetch_feeds()
 
-    assert "If-None-Match" not in feed.calls.last.request.headers
+    assert "If-None-Match" not in feed_route.calls.last.request.headers
 
 
 @pytest.mark.parametrize(
@@ -169,9 +171,9 @@ def test_validators_of_an_unreadable_response_are_not_stored(feed):
         httpx.ReadTimeout("timeout"),
     ],
 )
-def test_failed_feed_is_skipped_and_the_others_are_read(feed, second_feed, failure):
-    feed.side_effect = [failure]
-    second_feed.respond(text=build_rss(build_rss_item()))
+def test_failed_feed_is_skipped_and_the_others_are_read(feed_route, second_route, failure):
+    feed_route.side_effect = [failure]
+    second_route.respond(text=build_rss(build_rss_item()))
 
     fetch_feeds()
 
@@ -179,17 +181,17 @@ def test_failed_feed_is_skipped_and_the_others_are_read(feed, second_feed, failu
     assert not have_all_feeds_failed()
 
 
-def test_all_feeds_failed_when_each_one_fails(feed, second_feed):
-    feed.respond(500)
-    second_feed.respond(404)
+def test_all_feeds_failed_when_each_one_fails(feed_route, second_route):
+    feed_route.respond(500)
+    second_route.respond(404)
 
     fetch_feeds()
 
     assert have_all_feeds_failed()
 
 
-def test_not_modified_response_ends_the_failure(feed):
-    feed.side_effect = [httpx.Response(500), httpx.Response(304)]
+def test_not_modified_response_ends_the_failure(feed_route):
+    feed_route.side_effect = [httpx.Response(500), httpx.Response(304)]
 
     fetch_feeds()
     fetch_feeds()
@@ -197,24 +199,24 @@ def test_not_modified_response_ends_the_failure(feed):
     assert not have_all_feeds_failed()
 
 
-def test_change_is_published_only_when_the_response_changes(feed, count_published_changes):
+def test_change_is_published_only_when_the_response_changes(feed_route, count_published_changes):
     counts = [count_published_changes(), count_published_changes()]
-    feed.respond(500)
+    feed_route.respond(500)
     counts += [count_published_changes(), count_published_changes()]
 
     assert counts == [1, 0, 1, 0]
 
 
-def test_no_feed_is_fetched_before_the_teams_are_loaded(respx_mock, england):
-    england.delete()
+def test_no_feed_is_fetched_before_the_teams_are_loaded(respx_mock, england_team):
+    england_team.delete()
 
     fetch_feeds()
 
     assert respx_mock.calls.call_count == 0
 
 
-def test_command_runs_one_pass_and_reports_it(feed, second_feed):
-    second_feed.respond(500)
+def test_command_runs_one_pass_and_reports_it(feed_route, second_route):
+    second_route.respond(500)
     output = StringIO()
 
     call_command("fetch_news", stdout=output)

@@ -13,7 +13,7 @@ NOW = datetime(2026, 6, 21, 9, tzinfo=UTC)
 
 
 @pytest.fixture(autouse=True)
-def team(db, time_machine):
+def followed_team(db, time_machine):
     time_machine.move_to(NOW, tick=False)
     return TeamFactory()
 
@@ -33,8 +33,8 @@ def get_item_ids(api_client, **query):
     return [item["id"] for item in api_client.get("/api/v1/news", query).json()["items"]]
 
 
-def test_response_has_the_specified_fields(api_client, team):
-    create_item("a", team_ids=[team.id])
+def test_response_has_the_specified_fields(api_client, followed_team):
+    create_item("a", team_ids=[followed_team.id])
 
     assert api_client.get("/api/v1/news").json() == {
         "items": [
@@ -45,20 +45,20 @@ def test_response_has_the_specified_fields(api_client, team):
                 "url": "https://outlet.example/a",
                 "imageUrl": None,
                 "publishedAt": "2026-06-21T09:00:00Z",
-                "teamTags": [team.id],
+                "teamTags": [followed_team.id],
             }
         ],
         "allFeedsFailed": False,
     }
 
 
-def test_nation_stories_come_first_and_each_part_is_newest_first(api_client, team):
+def test_nation_stories_come_first_and_each_part_is_newest_first(api_client, followed_team):
     create_item("other-new")
-    create_item("nation-old", timedelta(hours=3), team_ids=[1, team.id])
+    create_item("nation-old", timedelta(hours=3), team_ids=[1, followed_team.id])
     create_item("other-old", timedelta(hours=2), team_ids=[1])
-    create_item("nation-new", timedelta(hours=1), team_ids=[team.id])
+    create_item("nation-new", timedelta(hours=1), team_ids=[followed_team.id])
 
-    item_ids = get_item_ids(api_client, teamId=team.id)
+    item_ids = get_item_ids(api_client, teamId=followed_team.id)
 
     assert item_ids == ["nation-new", "nation-old", "other-new", "other-old"]
 
@@ -92,16 +92,16 @@ def test_stored_items_are_served_while_all_feeds_fail(api_client, settings):
 
 
 def test_item_count_and_query_count_are_bounded(
-    api_client, team, settings, django_assert_num_queries
+    api_client, followed_team, settings, django_assert_num_queries
 ):
     settings.NEWS_FEEDS = {"First": FEED_URL}
     for index in range(MAX_SECTION_ITEM_COUNT + 1):
         image = register_image(f"https://i.example/{index}.jpg", ImageKind.THUMBNAIL)
-        create_item(f"nation-{index}", team_ids=[team.id], image=image)
+        create_item(f"nation-{index}", team_ids=[followed_team.id], image=image)
         create_item(f"other-{index}", image=image)
 
     with django_assert_num_queries(4):
-        item_ids = get_item_ids(api_client, teamId=team.id)
+        item_ids = get_item_ids(api_client, teamId=followed_team.id)
 
     assert len(item_ids) == 2 * MAX_SECTION_ITEM_COUNT
 

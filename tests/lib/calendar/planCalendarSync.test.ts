@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { DELETED_EVENT_ID, planCalendarSync } from '@/lib/calendar/planCalendarSync';
 
@@ -20,7 +20,7 @@ function createEvent(id: string, matchId: number, changes = {}) {
   return { id, ...createFixture(matchId).details, ...changes };
 }
 
-function plan(input: Partial<Parameters<typeof planCalendarSync>[0]>) {
+function createPlan(input: Partial<Parameters<typeof planCalendarSync>[0]>) {
   return planCalendarSync({
     fixtures: [createFixture(7)],
     events: [],
@@ -34,17 +34,17 @@ const NO_CHANGES = { creates: [], updates: [], deletes: [] };
 
 describe('planCalendarSync', () => {
   it('creates an event for a new fixture', () => {
-    expect(plan({}).creates).toEqual([createFixture(7)]);
+    expect(createPlan({}).creates).toEqual([createFixture(7)]);
   });
 
   it('changes nothing when the event is current', () => {
-    const result = plan({ events: [createEvent('a', 7)], storedEventIds: { 7: 'a' } });
+    const result = createPlan({ events: [createEvent('a', 7)], storedEventIds: { 7: 'a' } });
 
     expect(result).toEqual({ ...NO_CHANGES, eventIds: { 7: 'a' } });
   });
 
   it('finds an event by its marker when its id is not stored', () => {
-    expect(plan({ events: [createEvent('a', 7)] })).toEqual({
+    expect(createPlan({ events: [createEvent('a', 7)] })).toEqual({
       ...NO_CHANGES,
       eventIds: { 7: 'a' },
     });
@@ -53,7 +53,7 @@ describe('planCalendarSync', () => {
   it('finds an event by stored id and title when the fan replaced its notes', () => {
     const events = [createEvent('a', 7, { notes: 'At the pub' })];
 
-    const result = plan({ events, storedEventIds: { 7: 'a' }, shouldRestoreDeleted: true });
+    const result = createPlan({ events, storedEventIds: { 7: 'a' }, shouldRestoreDeleted: true });
 
     expect(result).toEqual({ ...NO_CHANGES, eventIds: { 7: 'a' } });
   });
@@ -61,7 +61,7 @@ describe('planCalendarSync', () => {
   it("moves an event to the new kick-off and keeps the fan's notes", () => {
     const event = createEvent('a', 7, { startMs: 0, notes: 'At the pub [pennant-match-7]' });
 
-    expect(plan({ events: [event] }).updates).toEqual([
+    expect(createPlan({ events: [event] }).updates).toEqual([
       { event, details: { ...createFixture(7).details, notes: event.notes } },
     ]);
   });
@@ -69,18 +69,21 @@ describe('planCalendarSync', () => {
   it('deletes a duplicate and keeps the stored event', () => {
     const events = [createEvent('a', 7), createEvent('b', 7)];
 
-    expect(plan({ events, storedEventIds: { 7: 'b' } }).deletes).toEqual([events[0]]);
+    expect(createPlan({ events, storedEventIds: { 7: 'b' } }).deletes).toEqual([events[0]]);
   });
 
   it.each(['a', DELETED_EVENT_ID])('leaves a deleted event deleted (stored id "%s")', (eventId) => {
-    expect(plan({ storedEventIds: { 7: eventId } })).toEqual({
+    expect(createPlan({ storedEventIds: { 7: eventId } })).toEqual({
       ...NO_CHANGES,
       eventIds: { 7: DELETED_EVENT_ID },
     });
   });
 
   it('restores a deleted event when shouldRestoreDeleted is true', () => {
-    const result = plan({ storedEventIds: { 7: DELETED_EVENT_ID }, shouldRestoreDeleted: true });
+    const result = createPlan({
+      storedEventIds: { 7: DELETED_EVENT_ID },
+      shouldRestoreDeleted: true,
+    });
 
     expect(result.creates).toEqual([createFixture(7)]);
   });
@@ -88,13 +91,13 @@ describe('planCalendarSync', () => {
   it('deletes the event of a synced match that is no longer a fixture', () => {
     const events = [createEvent('a', 7)];
 
-    const result = plan({ fixtures: [], events, storedEventIds: { 7: 'a' } });
+    const result = createPlan({ fixtures: [], events, storedEventIds: { 7: 'a' } });
 
     expect(result).toEqual({ ...NO_CHANGES, deletes: events, eventIds: {} });
   });
 
   it('keeps an event that another phone synced to a shared calendar', () => {
-    expect(plan({ events: [createEvent('a', 70)] }).deletes).toEqual([]);
+    expect(createPlan({ events: [createEvent('a', 70)] }).deletes).toEqual([]);
   });
 
   it("never updates or deletes the fan's own events, even with a stored id", () => {
@@ -112,7 +115,7 @@ describe('planCalendarSync', () => {
 
     fc.assert(
       fc.property(input, (value) => {
-        expect(plan(value)).toMatchObject({ updates: [], deletes: [] });
+        expect(createPlan(value)).toMatchObject({ updates: [], deletes: [] });
       }),
       { seed: 2026 },
     );
