@@ -26,7 +26,7 @@ CAMP_TEMPLATES = [
         "{team} guide: the squad, the system and the route out of Group {group}",
     ),
     (
-        "'We fear nobody': {player} sets the tone for {team}",
+        "{player} sets the tone as {team} step up preparations",
         "Why {player} could be the key to {team}'s summer",
         "{player} back in full training in a boost for {team}",
     ),
@@ -55,7 +55,7 @@ REPORT_TEMPLATES = {
     ),
 }
 SCORER_TEMPLATES = (
-    "{player} on his goal for {team}: 'I will never forget it'",
+    "A goal to remember for {player} and {team}",
     "How {player} found the space to score for {team}",
     "Player ratings: {player} stands out for {team}",
 )

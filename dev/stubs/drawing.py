@@ -40,6 +40,18 @@ def get_accent_color(team_id: int) -> Color:
     return secondary if min(primary) > 220 else primary
 
 
+def calculate_brightness(color: Color) -> float:
+    return (0.299 * color[0] + 0.587 * color[1] + 0.114 * color[2]) / 255
+
+
+def get_background_color(team_id: int) -> Color:
+    """Return a kit colour, lightened behind a dark shirt and darkened behind a light one."""
+    primary, secondary = get_kit_colors(team_id)
+    if calculate_brightness(primary) < 0.55:
+        return blend_colors(WHITE, primary, 0.35)
+    return blend_colors(min(primary, secondary, key=calculate_brightness), INK, 0.45)
+
+
 def draw_portrait(player_id: int) -> Image.Image:
     team_id = facts.PLAYERS[player_id]["teamId"]
     primary, secondary = get_kit_colors(team_id)
@@ -80,14 +92,14 @@ def draw_shirt(draw: ImageDraw.ImageDraw, team_id: int, center_x: int, scale: fl
 def draw_thumbnail(team_ids: list[int]) -> Image.Image:
     """Draw the shirts of one or two teams over pitch markings."""
     width, height = THUMBNAIL_SIZE
-    backgrounds = [blend_colors(get_accent_color(team_id), INK, 0.66) for team_id in team_ids]
+    backgrounds = [get_background_color(team_id) for team_id in team_ids]
     image = Image.new("RGB", THUMBNAIL_SIZE, backgrounds[0])
     draw = ImageDraw.Draw(image, "RGBA")
     draw.rectangle((width / 2, 0, width, height), fill=backgrounds[-1])
     for left in range(0, width, 240):
         draw.rectangle((left, 0, left + 120, height), fill=(*WHITE, 10))
-    draw.line((width / 2, 0, width / 2, height), fill=(*WHITE, 50), width=6)
-    draw.circle((width / 2, height / 2), 270, outline=(*WHITE, 50), width=6)
+    draw.line((width / 2, 0, width / 2, height), fill=(*WHITE, 80), width=6)
+    draw.circle((width / 2, height / 2), 270, outline=(*WHITE, 80), width=6)
     if len(team_ids) == 1:
         draw_shirt(draw, team_ids[0], width // 2, 1.7)
     else:
