@@ -1,19 +1,17 @@
 """Decides whether a story is about this tournament, and which nations it concerns."""
 
 import re
-import unicodedata
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from enum import Enum, auto
 
+from common.text import remove_accents
 from news import vocabulary
 from tournament.models import Player, Team
 
 Phrase = tuple[str, ...]
 
-# Letters that Unicode does not decompose into a base letter and an accent.
-LETTER_REPLACEMENTS = str.maketrans({"ø": "o", "Ø": "O", "ı": "i", "đ": "d", "Đ": "D", "ʻ": "'"})
 # Punctuation that separates phrases is a token, so that no phrase is matched across it.
 TOKEN_PATTERN = re.compile(r"\w+|[,:;!?()|–—]")
 
@@ -162,5 +160,4 @@ def fold_case(tokens: list[str]) -> Phrase:
 
 def split_tokens(text: str) -> list[str]:
     """Split into words without accents, and keep their case."""
-    characters = unicodedata.normalize("NFKD", text.translate(LETTER_REPLACEMENTS))
-    return TOKEN_PATTERN.findall("".join(c for c in characters if not unicodedata.combining(c)))
+    return TOKEN_PATTERN.findall(remove_accents(text))

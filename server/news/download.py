@@ -1,8 +1,9 @@
-import time
 from dataclasses import dataclass
+from functools import cache
 
 import httpx
 
+from common.http_client import BoundedHttpClient
 from news.errors import FeedError
 
 MAX_BYTE_COUNT = 2_000_000
@@ -25,36 +26,29 @@ class FeedResponse:
 def download_feed(url: str, *, etag: str, last_modified: str) -> FeedResponse | None:
     """Return None when the feed has not changed since the response with these validators."""
     validators = {"If-None-Match": etag, "If-Modified-Since": last_modified}
-    headers = REQUEST_HEADERS | {
-        name: value for name, value in validators.items() if value and value.isascii()
-    }
-    deadline = time.monotonic() + TIMEOUT_SECONDS
+    headers = {name: value for name, value in validators.items() if value and value.isascii()}
     try:
-        with httpx.stream(
-            "GET", url, headers=headers, timeout=TIMEOUT_SECONDS, follow_redirects=True
-        ) as response:
-            if response.status_code == httpx.codes.NOT_MODIFIED:
-                return None
-            if response.status_code != httpx.codes.OK:
-                raise FeedError(f"response status is {response.status_code}")
-            return FeedResponse(
-                url=str(response.url),
-                body=read_body(response, deadline),
-                content_type=response.headers.get("Content-Type", ""),
-                etag=response.headers.get("ETag", ""),
-                last_modified=response.headers.get("Last-Modified", ""),
-            )
+        reply = get_feed_client().fetch_reply(url, headers=headers)
     except httpx.HTTPError as error:
         raise FeedError(f"request failed: {error!r}") from error
+    if reply.status_code == httpx.codes.NOT_MODIFIED:
+        return None
+    if reply.status_code != httpx.codes.OK:
+        raise FeedError(f"response status is {reply.status_code}")
+    return FeedResponse(
+        url=str(reply.url),
+        body=reply.body,
+        content_type=reply.headers.get("Content-Type", ""),
+        etag=reply.headers.get("ETag", ""),
+        last_modified=reply.headers.get("Last-Modified", ""),
+    )
 
 
-def read_body(response: httpx.Response, deadline: float) -> bytes:
-    body = bytearray()
-    for chunk in response.iter_bytes():
-        body += chunk
-        if len(body) > MAX_BYTE_COUNT:
-            raise FeedError(f"response body exceeds {MAX_BYTE_COUNT} bytes")
-        # The httpx timeout applies to each read, so it never ends a slow but steady response.
-        if time.monotonic() > deadline:
-            raise FeedError(f"download exceeds {TIMEOUT_SECONDS} seconds")
-    return bytes(body)
+@cache
+def get_feed_client() -> BoundedHttpClient:
+    return BoundedHttpClient(
+        timeout_seconds=TIMEOUT_SECONDS,
+        max_byte_count=MAX_BYTE_COUNT,
+        headers=REQUEST_HEADERS,
+        follow_redirects=True,
+    )

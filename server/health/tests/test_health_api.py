@@ -1,4 +1,3 @@
-import socket
 from datetime import UTC, datetime, timedelta
 
 import pytest
@@ -47,12 +46,10 @@ def test_source_that_never_answered_degrades_health(api_client, settings):
     assert api_client.get(URL).data["status"] == "DEGRADED"
 
 
-def test_unreachable_redis_returns_service_unavailable(api_client, settings):
-    with socket.socket() as closed_port:
-        closed_port.bind(("127.0.0.1", 0))
-        settings.REDIS_URL = f"redis://127.0.0.1:{closed_port.getsockname()[1]}"
+def test_unreachable_redis_returns_service_unavailable(api_client, settings, unreachable_redis_url):
+    settings.REDIS_URL = unreachable_redis_url
 
-        response = api_client.get(URL)
+    response = api_client.get(URL)
 
     assert (response.status_code, response.data["isRedisUp"]) == (503, False)
 

@@ -25,8 +25,8 @@ class Reconciliation:
     alert_drafts: list[AlertDraft] = field(default_factory=list)
     # Whether the same report can give a different result later, because a timer is running.
     has_running_timer: bool = False
-    # Whether the report was discarded as implausible.
-    is_discarded: bool = False
+    # Set if the report's status is implausible, in which case `state` is the previous one.
+    discard_reason: str | None = None
 
 
 def reconcile_match(
@@ -42,7 +42,9 @@ def reconcile_match(
     if summary.is_rescheduled(previous.summary, reported, now):
         return _reset_match(previous, reported, now)
     if summary.is_regression(previous.summary, reported):
-        return Reconciliation(previous, is_discarded=True)
+        return Reconciliation(previous, discard_reason="The match has already started.")
+    if summary.is_result_unknown(previous.summary, reported, events):
+        return Reconciliation(previous, discard_reason="No score has been reported.")
     return _reconcile_started_match(previous, reported, events, now)
 
 

@@ -4,10 +4,9 @@ from dataclasses import replace
 from datetime import datetime, timedelta
 
 from ingestion.reconciliation.state import MatchState
-from ingestion.records import MatchRecord
-from tournament.models import MatchStatus
+from ingestion.records import EventRecord, Listing, MatchRecord
+from tournament.models import STARTED_STATUSES, MatchStatus
 
-UNSTARTED_STATUSES = (MatchStatus.SCHEDULED, MatchStatus.POSTPONED)
 REGULATION_MINUTES = 90
 # Stands for the length of a match whose end the server did not observe.
 ASSUMED_MATCH_DURATION = timedelta(hours=3)
@@ -17,7 +16,7 @@ def has_kicked_off(reported: MatchRecord) -> bool:
     if reported.status == MatchStatus.SUSPENDED:
         # Weather can suspend a match before its first minute.
         return bool(reported.elapsed or reported.home_goals or reported.away_goals)
-    return reported.status not in UNSTARTED_STATUSES
+    return reported.status in STARTED_STATUSES
 
 
 def is_rescheduled(previous: MatchRecord, reported: MatchRecord, now: datetime) -> bool:
@@ -33,6 +32,19 @@ def is_regression(previous: MatchRecord, reported: MatchRecord) -> bool:
     """Return whether the source reports a started match as one that has not been played."""
     return reported.status == MatchStatus.SCHEDULED or (
         reported.status == MatchStatus.POSTPONED and previous.status == MatchStatus.FT
+    )
+
+
+def is_result_unknown(
+    previous: MatchRecord, reported: MatchRecord, events: Listing[EventRecord] | None
+) -> bool:
+    """Return whether a finished match would count as 0-0 only for lack of any score or event."""
+    return (
+        reported.status == MatchStatus.FT
+        and previous.home_goals is None
+        and reported.home_goals is None
+        and reported.winner_team_id is None
+        and not (events and events.records)
     )
 
 

@@ -4,6 +4,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import replace
 from itertools import count
 
+from common.text import fold_name
 from ingestion.reconciliation.state import HOLD_SECONDS, TimelineEntry
 from ingestion.records import EventRecord, Listing
 from tournament.models import EventType, Period
@@ -85,7 +86,7 @@ def has_different_players(first: EventRecord, second: EventRecord) -> bool:
     if first.player_id and second.player_id:
         return first.player_id != second.player_id
     if first.player_name and second.player_name:
-        return first.player_name.casefold() != second.player_name.casefold()
+        return fold_name(first.player_name) != fold_name(second.player_name)
     return False
 
 

@@ -1,7 +1,6 @@
-from collections.abc import Mapping
 from enum import IntEnum
 
-from django.db import models, transaction
+from django.db import transaction
 
 from live.changes import publish_change
 from tournament.services.progress import recompute_progress
@@ -28,11 +27,3 @@ def propagate_change(level: ChangeLevel) -> None:
         bump_tournament_version()
     if level >= ChangeLevel.RESPONSE:
         transaction.on_commit(publish_change)
-
-
-def assign_fields(row: models.Model, values: Mapping[str, object]) -> set[str]:
-    """Set `values` on `row` without saving it, and return the names of the fields that changed."""
-    changed_names = {name for name, value in values.items() if getattr(row, name) != value}
-    for name in changed_names:
-        setattr(row, name, values[name])
-    return changed_names

@@ -3,9 +3,10 @@
 from collections.abc import Sequence
 from dataclasses import asdict, fields
 
+from common.rows import assign_fields
 from ingestion.reconciliation.public_timeline import PublicEvent
 from ingestion.records import EventRecord, LineupRecord, StatsRecord
-from ingestion.services.changes import ChangeLevel, assign_fields
+from ingestion.services.changes import ChangeLevel
 from tournament.models import IN_PROGRESS_STATUSES, Match, MatchEvent, MatchLineup, MatchStats
 
 # The fields that have one name in EventRecord and in MatchEvent.

@@ -8,13 +8,15 @@ from datetime import datetime
 from django.db import transaction
 
 from alerts.outbox import enqueue_alerts
+from common.rows import assign_fields
+from ingestion.invalid_records import log_invalid_field
 from ingestion.models import MatchTracker
 from ingestion.reconciliation.match import reconcile_match
 from ingestion.reconciliation.public_timeline import build_public_timeline
 from ingestion.reconciliation.state import MatchHistory, MatchState
 from ingestion.records import MatchDetailRecord, MatchRecord
 from ingestion.schedule import calculate_digest
-from ingestion.services.changes import ChangeLevel, assign_fields
+from ingestion.services.changes import ChangeLevel
 from ingestion.services.match_details import save_events, save_lineups, save_stats
 from ingestion.services.reports import (
     MatchReport,
@@ -77,10 +79,8 @@ def _apply_record(
     if detail:
         events = complete_player_names(remove_other_teams(detail.events, record, "events"))
     result = reconcile_match(previous, record, events, now)
-    if result.is_discarded:
-        logger.warning(
-            "Skipped match %s: status is %r after %r.", match.id, record.status, match.status
-        )
+    if result.discard_reason:
+        log_invalid_field(f"match {match.id}", "status", record.status, result.discard_reason)
         return ChangeLevel.NONE
 
     level = _save_match(match, result.state, detail)

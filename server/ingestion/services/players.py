@@ -4,13 +4,14 @@ from collections import Counter
 from collections.abc import Iterable, Mapping, Sequence
 
 from django.db import transaction
-from django.utils.text import slugify
 
+from common.rows import assign_fields
+from common.text import fold_name
 from images.models import ImageKind, RemoteImage
 from images.services import register_images
 from ingestion.invalid_records import log_invalid_field
 from ingestion.records import Listing, PlayerRecord
-from ingestion.services.changes import ChangeLevel, assign_fields, propagate_change
+from ingestion.services.changes import ChangeLevel, propagate_change
 from tournament.models import Player, Team
 from tournament.services.versions import lock_tournament_state
 from tournament.short_names import derive_short_name
@@ -46,7 +47,7 @@ def store_players(listing: Listing[PlayerRecord]) -> None:
         player = players.setdefault(record.id, Player(id=record.id))
         values = _build_values(record, player, photos.get(record.photo_url))
         # A different spelling of the same name keeps the curated name and short name.
-        if slugify(record.name) != slugify(player.name) or not player.name:
+        if fold_name(record.name) != fold_name(player.name) or not player.name:
             values |= _build_identity(record, team_codes[record.team_id], players.values())
         if assign_fields(player, values):
             changed_players.append(player)
@@ -79,7 +80,7 @@ def _build_values(
 ) -> dict[str, object]:
     return {
         "team_id": record.team_id,
-        "number": record.number,
+        "number": record.number or player.number,
         "position": record.position,
         "source_age": record.age,
         "club": record.club or player.club,
@@ -103,6 +104,8 @@ def _build_identity(
         "name": record.name,
         "short_name": derive_short_name(record.name, team_code, teammate_names),
         "date_of_birth": None,
+        "number": record.number,
+        "club": record.club,
     }
 
 

@@ -1,8 +1,9 @@
 from django.db import transaction
 
+from common.rows import assign_fields
 from ingestion.invalid_records import log_invalid_field
 from ingestion.records import Listing, StandingRecord
-from ingestion.services.changes import ChangeLevel, assign_fields, propagate_change
+from ingestion.services.changes import ChangeLevel, propagate_change
 from tournament.models import Standing
 from tournament.services.versions import lock_tournament_state
 

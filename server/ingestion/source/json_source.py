@@ -35,7 +35,7 @@ class JsonMatchSource:
         return self._fetch_parsed("/players", parsing.parse_players)
 
     def _fetch_parsed(self, path: str, parse_body: Callable[[str, bytes], Record]) -> Record:
-        """Parse each body once, so that an invalid record is not logged on every poll."""
+        """Parse each body once, because most polls receive the previous one."""
         body = self._client.fetch_body(path)
         previous = self._parsed_bodies_by_path.get(path)
         result: Record = previous[1] if previous and previous[0] == body else parse_body(path, body)

@@ -2,10 +2,16 @@ from datetime import timedelta
 
 import pytest
 
+from ingestion.invalid_records import log_once
 from ingestion.poll import poll_source
 from ingestion.source.json_source import JsonMatchSource
 from ingestion.tests.fake_source import SOURCE_URL, FakeSource
 from ingestion.tests.simulator import KICKOFF, MatchSimulator
+
+
+@pytest.fixture(autouse=True)
+def reset_logged_messages():
+    log_once.cache_clear()
 
 
 @pytest.fixture

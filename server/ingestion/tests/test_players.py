@@ -60,12 +60,34 @@ def test_replacement_with_reused_id_drops_previous_identity(squad):
     assert (player.short_name, player.date_of_birth, player.source_age) == ("Lozano", None, 25)
 
 
-def test_name_without_accents_keeps_stored_name(squad):
-    squad[QUINONES_ID]["name"] = "JULIAN QUINONES"
+@pytest.mark.parametrize(
+    ("stored_name", "reported_name"),
+    [("Julián Quiñones", "JULIAN QUINONES"), ("Martin Ødegaard", "Martin Odegaard")],
+)
+def test_name_without_accents_keeps_stored_name(squad, stored_name, reported_name):
+    Player.objects.filter(id=QUINONES_ID).update(name=stored_name)
+    squad[QUINONES_ID]["name"] = reported_name
 
     store_squad(squad)
 
-    assert Player.objects.get(id=QUINONES_ID).name == "Julián Quiñones"
+    assert Player.objects.get(id=QUINONES_ID).name == stored_name
+
+
+def test_absent_number_keeps_stored_number(squad):
+    del squad[QUINONES_ID]["number"]
+
+    store_squad(squad)
+
+    assert Player.objects.get(id=QUINONES_ID).number == 16
+
+
+def test_replacement_with_reused_id_inherits_no_club_or_number(squad):
+    squad[QUINONES_ID] |= {"name": "Hirving Lozano", "club": "", "number": None}
+
+    store_squad(squad)
+
+    player = Player.objects.get(id=QUINONES_ID)
+    assert (player.club, player.number) == ("", None)
 
 
 @pytest.mark.parametrize("listed_count", [0, 22])

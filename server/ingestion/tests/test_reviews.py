@@ -33,6 +33,15 @@ def test_review_cancels_goal_at_once(simulator, report):
     assert simulator.drafts[-1].is_review
 
 
+def test_review_matches_scorer_whose_name_lacks_accents(simulator):
+    goal = build_goal(player_name="Julián Quiñones")
+    simulator.poll((1, 0), goal)
+
+    simulator.poll((0, 0), goal, build_review(player_name="JULIAN QUINONES"))
+
+    assert simulator.cancelled_ids == ["e1"]
+
+
 def test_unnamed_review_waits_until_source_drops_goal(simulator):
     simulator.poll((1, 0), GOAL)
     simulator.poll((1, 0), GOAL, REVIEW)

@@ -9,6 +9,8 @@ from ingestion import tasks
 from ingestion.tests.fake_source import SOURCE_URL, build_event_json
 from ingestion.tests.simulator import KICKOFF
 from tournament.models import Match, MatchEvent
+from tournament.rules.qualification import calculate_certainty
+from tournament.services.progress import warm_progress_cache
 
 SLOW_PATHS = ["/matches", "/standings", "/players"]
 LIVE_PATHS = ["/matches", "/matches/1"]
@@ -153,6 +155,28 @@ def test_task_follows_schedule(settings, source, start_polling):
     tasks.poll_source()
 
     assert source.requested_paths == LIVE_PATHS
+
+
+def test_first_goal_after_task_has_run_enumerates_no_scenarios(settings, poll_match):
+    settings.MATCH_SOURCE_URL = SOURCE_URL
+    calculate_certainty.cache_clear()
+    warm_progress_cache.cache_clear()
+    tasks.poll_source()
+    miss_count = calculate_certainty.cache_info().misses
+
+    poll_match((1, 0), GOAL)
+
+    assert calculate_certainty.cache_info().misses == miss_count
+
+
+def test_command_reports_failed_source_and_does_not_raise(settings, source):
+    settings.MATCH_SOURCE_URL = SOURCE_URL
+    source.overrides = {"/matches": httpx.Response(503)}
+    output = StringIO()
+
+    call_command("poll_source", stdout=output)
+
+    assert output.getvalue() == "Read 0 matches; 1 requests failed\n"
 
 
 def test_command_says_when_source_is_unset():

@@ -52,6 +52,14 @@ def test_scheduled_match_has_no_score():
     assert simulator.score == (None, None)
 
 
+def test_match_that_finishes_with_no_known_score_is_not_a_draw():
+    simulator = MatchSimulator()
+
+    simulator.poll(None, **FULL_TIME)
+
+    assert (simulator.state.summary.status, simulator.score) == ("SCHEDULED", (None, None))
+
+
 def test_null_clock_keeps_previous_clock(simulator):
     simulator.poll((0, 0), status="SUSPENDED", elapsed=None)
 

@@ -163,6 +163,20 @@ def test_match_with_impossible_team_keeps_last_state(poll_match, get_score, capl
     assert f"{field} is {value}" in caplog.text
 
 
+@pytest.mark.parametrize(
+    ("events", "fields"),
+    [([], {"awayTeamId": 40}), ([], {"status": "SCHEDULED"}), ([GOAL | {"teamId": 40}], {})],
+    ids=["team of match", "status", "team of event"],
+)
+def test_lasting_fault_is_logged_once_an_hour(poll_match, caplog, events, fields):
+    message_counts = []
+    for elapsed, after_seconds in [(25, 1), (26, 60), (27, 3600)]:
+        poll_match((0, 0), *events, elapsed=elapsed, after_seconds=after_seconds, **fields)
+        message_counts.append(len(caplog.messages))
+
+    assert message_counts == [1, 1, 2]
+
+
 def test_unknown_match_is_skipped(source, run_poll, get_score):
     source.matches[999] = source.matches[1] | {"id": 999}
     source.report_match(1, "LIVE_1H", (0, 0))
@@ -191,6 +205,19 @@ def test_partial_pairing_may_name_the_computed_opponent(full_source, run_poll, g
     run_poll()
 
     assert get_detail(89)["match"]["homeTeamId"] == 3
+
+
+def test_team_that_wins_both_feeder_matches_does_not_stop_the_poll(
+    full_source, run_poll, get_detail
+):
+    full_source.keep_matches(74, 77)
+    for match_id, opponent_id in [(74, 2), (77, 3)]:
+        full_source.report_match(match_id, "FT", (1, 0), homeTeamId=1, awayTeamId=opponent_id)
+
+    run_poll()
+
+    match = get_detail(89)["match"]
+    assert (match["homeTeamId"], match["awayTeamId"]) == (1, None)
 
 
 def test_provider_rank_orders_level_teams(source, run_poll):

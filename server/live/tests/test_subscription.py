@@ -1,5 +1,4 @@
 import asyncio
-import socket
 from urllib.parse import urlsplit
 from uuid import uuid4
 
@@ -95,11 +94,9 @@ async def test_deployment_with_another_prefix_has_no_subscriber(changes, setting
     assert subscriber_count == 0
 
 
-def test_publish_change_logs_a_redis_failure(settings, caplog):
-    with socket.socket() as closed_port:
-        closed_port.bind(("127.0.0.1", 0))
-        settings.REDIS_URL = f"redis://127.0.0.1:{closed_port.getsockname()[1]}"
+def test_publish_change_logs_a_redis_failure(settings, caplog, unreachable_redis_url):
+    settings.REDIS_URL = unreachable_redis_url
 
-        publish_change()
+    publish_change()
 
     assert "Publishing to channel" in caplog.text

@@ -1,6 +1,7 @@
 from tournament.models.choices import (
     GOAL_EVENT_TYPES,
     IN_PROGRESS_STATUSES,
+    STARTED_STATUSES,
     EventType,
     MatchStatus,
     Period,
@@ -16,6 +17,7 @@ from tournament.models.teams import Player, Standing, Team
 __all__ = [
     "GOAL_EVENT_TYPES",
     "IN_PROGRESS_STATUSES",
+    "STARTED_STATUSES",
     "EventType",
     "Match",
     "MatchEvent",

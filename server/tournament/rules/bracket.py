@@ -45,7 +45,9 @@ def resolve_bracket(tournament: Tournament, certainty: Certainty) -> dict[int, P
         return None if (match.stage, team_id) in confirmed_entries else team_id
 
     for match in tournament.knockout_matches:
-        team_ids = resolve_side(match, 0), resolve_side(match, 1)
+        home_id, away_id = resolve_side(match, 0), resolve_side(match, 1)
+        # A source that lists one team in both feeder matches must not pair it with itself.
+        team_ids = home_id, None if away_id == home_id else away_id
         bracket[match.id] = Pairing(match, team_ids, *_decide_match(tournament, match, team_ids))
     return bracket
 

@@ -1,7 +1,7 @@
 from collections import Counter
 
 from tournament.models import (
-    IN_PROGRESS_STATUSES,
+    STARTED_STATUSES,
     EventType,
     Match,
     MatchEvent,
@@ -67,7 +67,7 @@ def _read_conduct_scores() -> Counter[int]:
 
 
 def _has_started(match: Match) -> bool:
-    return match.status == MatchStatus.FT or match.status in IN_PROGRESS_STATUSES
+    return match.status in STARTED_STATUSES
 
 
 def _build_group_match(match: Match) -> GroupMatch:

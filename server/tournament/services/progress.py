@@ -1,14 +1,18 @@
 from collections.abc import Mapping
+from functools import lru_cache
 
 from django.db import models, transaction
 
+from common.rows import assign_fields
 from tournament.models import Match, Qualification, Standing, Team
 from tournament.rules.journey_types import Verdict
 from tournament.rules.placeholders import format_placeholder
 from tournament.rules.progress import Progress, calculate_progress
 from tournament.rules.projection import project_pairings
+from tournament.rules.qualification import determine_certainty
 from tournament.rules.slots import THIRD_RANK
 from tournament.selectors.progress import TournamentRows
+from tournament.selectors.snapshot import read_snapshot
 from tournament.services.versions import calculate_next_version
 
 QUALIFICATION_BY_VERDICT = {
@@ -33,6 +37,17 @@ def recompute_progress() -> bool:
         *_save_pairings(progress, rows.matches),
     ]
     return any(changes)
+
+
+@lru_cache(maxsize=1)
+def warm_progress_cache(version: int) -> None:
+    """Memoise the group scenarios in this process, once per tournament `version`.
+
+    Enumerating them is the slow part of recompute_progress, and a live goal does not change them.
+    """
+    with read_snapshot():
+        tournament = TournamentRows().build_rule_input()
+    determine_certainty(tournament)
 
 
 def _save_standings(progress: Progress, standings: Mapping[int, Standing]) -> list[bool]:
@@ -81,28 +96,29 @@ def _save_pairings(progress: Progress, matches: list[Match]) -> list[bool]:
     for match in matches:
         if pairing := progress.bracket.get(match.id):
             projected_home_id, projected_away_id = projections.get(match.id, (None, None))
-            values: dict[str, object] = {
+            values = {
                 "home_team_id": pairing.team_ids[0],
                 "away_team_id": pairing.team_ids[1],
                 "home_placeholder": format_placeholder(progress, pairing.match, 0),
                 "away_placeholder": format_placeholder(progress, pairing.match, 1),
             }
+            if changed_names := assign_fields(match, values):
+                match.revision = calculate_next_version(match.revision)
+                changed_names.add("revision")
             # A projection is not part of the match response, so it leaves the revision alone.
-            if _find_changed_values(match, values):
-                values["revision"] = calculate_next_version(match.revision)
-            values["projected_home_team_id"] = projected_home_id
-            values["projected_away_team_id"] = projected_away_id
-            changes.append(_update_row(match, values))
+            changed_names |= assign_fields(
+                match,
+                {
+                    "projected_home_team_id": projected_home_id,
+                    "projected_away_team_id": projected_away_id,
+                },
+            )
+            match.save(update_fields=changed_names)
+            changes.append(bool(changed_names))
     return changes
 
 
-def _find_changed_values(row: models.Model, values: Mapping[str, object]) -> dict[str, object]:
-    return {name: value for name, value in values.items() if getattr(row, name) != value}
-
-
 def _update_row(row: models.Model, values: Mapping[str, object]) -> bool:
-    changed_values = _find_changed_values(row, values)
-    for name, value in changed_values.items():
-        setattr(row, name, value)
-    row.save(update_fields=changed_values.keys())
-    return bool(changed_values)
+    changed_names = assign_fields(row, values)
+    row.save(update_fields=changed_names)
+    return bool(changed_names)
