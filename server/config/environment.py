@@ -1,5 +1,6 @@
 """Parsers for environment variables that need more validation than django-environ gives."""
 
+import re
 from urllib.parse import urlsplit
 
 from django.core.exceptions import ImproperlyConfigured
@@ -17,6 +18,14 @@ def parse_service_url(name: str, value: str) -> str:
     if url:
         validate_http_url(name, url)
     return url
+
+
+def parse_bearer_token(name: str, value: str) -> str:
+    """Refuse an invalid header value here, because httpx would quote it in logs and mail."""
+    token = value.strip()
+    if not re.fullmatch(r"[!-~]*", token):
+        raise ImproperlyConfigured(f"{name} must be printable ASCII with no whitespace")
+    return token
 
 
 def parse_news_feeds(value: str) -> dict[str, str]:

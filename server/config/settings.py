@@ -7,6 +7,7 @@ from pathlib import Path
 import environ
 
 from config.environment import (
+    parse_bearer_token,
     parse_interval_seconds,
     parse_news_feeds,
     parse_required_value,
@@ -22,9 +23,13 @@ env = environ.Env()
 # Not through env, which reads a value that starts with "$" as the name of another variable.
 SECRET_KEY = parse_required_value("SECRET_KEY", os.environ.get("SECRET_KEY", ""))
 DEBUG = env.bool("DEBUG", default=False)
-ALLOWED_HOSTS = [host.strip() for host in env.list("ALLOWED_HOSTS", default=[])]
+LOOPBACK_HOSTS = ["localhost", "127.0.0.1", "[::1]"]
+ALLOWED_HOSTS = [host.strip() for host in env.list("ALLOWED_HOSTS", default=[])] or LOOPBACK_HOSTS
 
-SECURE_SSL_REDIRECT = env.bool("SECURE_SSL_REDIRECT", default=not DEBUG)
+# A server that answers only for loopback names has no TLS proxy to redirect to.
+SECURE_SSL_REDIRECT = env.bool(
+    "SECURE_SSL_REDIRECT", default=not DEBUG and not set(ALLOWED_HOSTS) <= set(LOOPBACK_HOSTS)
+)
 SECURE_REDIRECT_EXEMPT = [r"^healthz$"]
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
 SECURE_HSTS_INCLUDE_SUBDOMAINS = True
@@ -64,17 +69,13 @@ USE_I18N = False
 
 # Storage
 
-DATABASES = {
-    "default": {
-        **env.db_url("DATABASE_URL"),
-        # With a pool, this tests a connection on checkout and replaces it if PostgreSQL closed it.
-        "CONN_HEALTH_CHECKS": True,
-    }
-}
+DATABASES = {"default": env.db_url("DATABASE_URL", engine="config.postgresql")}
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": 10,
     "timeout": 5,
+    # The delay between attempts doubles until this limit; the next request then starts anew.
+    "reconnect_timeout": 3,
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
@@ -96,7 +97,9 @@ MEDIA_URL = "/media/"
 # External services
 
 MATCH_SOURCE_URL = parse_service_url("MATCH_SOURCE_URL", env.str("MATCH_SOURCE_URL", default=""))
-MATCH_SOURCE_TOKEN = os.environ.get("MATCH_SOURCE_TOKEN", "")
+MATCH_SOURCE_TOKEN = parse_bearer_token(
+    "MATCH_SOURCE_TOKEN", os.environ.get("MATCH_SOURCE_TOKEN", "")
+)
 SOURCE_POLL_INTERVAL_SECONDS = parse_interval_seconds(
     "SOURCE_POLL_INTERVAL_SECONDS", env.str("SOURCE_POLL_INTERVAL_SECONDS", default="1")
 )
@@ -122,6 +125,7 @@ REST_FRAMEWORK = {
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "COERCE_DECIMAL_TO_STRING": False,
+    "EXCEPTION_HANDLER": "config.exceptions.handle_api_exception",
     "NUM_PROXIES": env.int("NUM_PROXIES", default=0),
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
     "URL_FORMAT_OVERRIDE": None,

@@ -1,7 +1,12 @@
 import pytest
 from django.core.exceptions import ImproperlyConfigured
 
-from config.environment import parse_interval_seconds, parse_news_feeds, parse_service_url
+from config.environment import (
+    parse_bearer_token,
+    parse_interval_seconds,
+    parse_news_feeds,
+    parse_service_url,
+)
 
 
 @pytest.mark.parametrize(
@@ -15,6 +20,18 @@ def test_service_url_is_normalised(value, expected):
 def test_invalid_service_url_error_names_variable_and_value(value):
     with pytest.raises(ImproperlyConfigured, match=f"MATCH_SOURCE_URL .* got '{value}'"):
         parse_service_url("MATCH_SOURCE_URL", value)
+
+
+def test_token_read_from_a_file_loses_its_newline():
+    assert parse_bearer_token("MATCH_SOURCE_TOKEN", "s3cr3t\n") == "s3cr3t"
+
+
+@pytest.mark.parametrize("value", ["s3cr3t\nline", "s3cr3té"])
+def test_invalid_token_error_names_variable_and_omits_value(value):
+    with pytest.raises(ImproperlyConfigured, match="MATCH_SOURCE_TOKEN") as error:
+        parse_bearer_token("MATCH_SOURCE_TOKEN", value)
+
+    assert "s3cr3t" not in str(error.value)
 
 
 def test_news_feeds_keep_spaces_in_names_and_queries_in_urls():

@@ -1,3 +1,5 @@
+from unittest.mock import Mock
+
 import httpx
 import pytest
 from django.core.files.base import ContentFile
@@ -21,15 +23,28 @@ def test_unknown_path_returns_json(api_client):
 
 @pytest.mark.django_db
 def test_server_error_returns_json_and_sends_no_mail(api_client, mailoutbox):
-    def fail_query(*arguments):
-        raise OperationalError("connection lost")
-
     api_client.raise_request_exception = False
-    with connection.execute_wrapper(fail_query):
+
+    with connection.execute_wrapper(Mock(side_effect=RuntimeError)):
         response = api_client.get("/api/v1/live")
 
     assert (response.status_code, response.json()) == (500, {"detail": "Server error."})
     assert mailoutbox == []
+
+
+@pytest.mark.django_db
+def test_unreachable_database_returns_service_unavailable(api_client):
+    with connection.execute_wrapper(Mock(side_effect=OperationalError("connection lost"))):
+        response = api_client.get("/api/v1/live")
+
+    assert (response.status_code, response["Retry-After"]) == (503, "5")
+
+
+def test_unreachable_redis_returns_service_unavailable(api_client, settings, unreachable_redis_url):
+    backend = "django.core.cache.backends.redis.RedisCache"
+    settings.CACHES = {"default": {"BACKEND": backend, "LOCATION": unreachable_redis_url}}
+
+    assert api_client.post("/api/v1/devices", {}).status_code == 503
 
 
 def test_deeply_nested_json_returns_bad_request(api_client):
