@@ -5,7 +5,7 @@ alert, so order needs enforcing only among the batches of one match, one range a
 all others can be sent in parallel.
 """
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from django.db.models import Exists, Max, Min, OuterRef, Q, QuerySet
 from django.utils import timezone
@@ -14,6 +14,7 @@ from alerts.drafts import AlertType
 from alerts.models import SPOILER_DELAYS_SECONDS, Alert, AlertBatch, AlertScope, Device
 
 DEVICE_IDS_PER_BATCH = 5000
+IS_RETRY = Q(remaining_device_ids__isnull=False)
 TOGGLE_FIELDS: dict[str, str] = {
     AlertType.KICKOFF: "notify_kickoff",
     AlertType.GOAL: "notify_goals",
@@ -40,10 +41,17 @@ def select_unexpired_batches() -> QuerySet[AlertBatch]:
     return AlertBatch.objects.filter(alert__expires_at__gt=timezone.now())
 
 
-def claim_next_batch() -> AlertBatch | None:
-    """Locks the next due batch until the transaction ends.
+def expedite_retries() -> None:
+    """Make every batch that waits for a retry due now. Spoiler delays stay."""
+    AlertBatch.objects.filter(IS_RETRY).update(due_at=timezone.now())
+
+
+def claim_next_batch(pass_started_at: datetime) -> AlertBatch | None:
+    """Lock the next due batch until the transaction ends.
 
     The row lock is the claim: PostgreSQL releases it when a worker dies, so no lease has to expire.
+    A retry that falls due after `pass_started_at` is left, or a failing relay would never let the
+    pass end.
     """
     unattempted_predecessors = select_unexpired_batches().filter(
         alert__match_id=OuterRef("alert__match_id"),
@@ -55,10 +63,12 @@ def claim_next_batch() -> AlertBatch | None:
     return (
         select_unexpired_batches()
         .filter(~Exists(unattempted_predecessors), due_at__lte=timezone.now())
+        .exclude(IS_RETRY, due_at__gt=pass_started_at)
+        .alias(is_retry=IS_RETRY)
         .select_related("alert__match")
         .select_for_update(of=["self"], skip_locked=True)
         # Retries come last, so that a relay timeout on one does not delay first attempts.
-        .order_by("failure_count", "alert_id", "first_device_id")
+        .order_by("is_retry", "alert_id", "first_device_id")
         .first()
     )
 
@@ -79,7 +89,7 @@ def select_recipients(batch: AlertBatch) -> QuerySet[Device]:
 
 
 def find_blocked_device_ids(batch: AlertBatch) -> set[int]:
-    """Returns the devices of `batch` that are still owed an earlier alert of the same match."""
+    """Return the devices of `batch` that are still owed an earlier alert of the same match."""
     predecessors = select_unexpired_batches().filter(
         alert__match_id=batch.alert.match_id,
         alert_id__lt=batch.alert_id,

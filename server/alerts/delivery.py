@@ -3,7 +3,7 @@
 import logging
 from collections import defaultdict
 from dataclasses import dataclass, field
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from django.conf import settings
 from django.db import transaction
@@ -32,7 +32,7 @@ class BatchOutcome:
 
 
 def send_due_alerts() -> int:
-    """Sends batches until none is due, and returns the number of pushes that the relay accepted.
+    """Send batches until none is due, and return the number of pushes that the relay accepted.
 
     Any number of workers can run this at once.
     """
@@ -40,7 +40,8 @@ def send_due_alerts() -> int:
         return 0
     sent_count = 0
     dead_tokens: set[str] = set()
-    while outcome := _process_next_batch():
+    started_at = timezone.now()
+    while outcome := _process_next_batch(started_at):
         sent_count += outcome.sent_count
         dead_tokens |= outcome.dead_tokens
         if outcome.relay_error:
@@ -53,8 +54,8 @@ def send_due_alerts() -> int:
 
 
 @transaction.atomic
-def _process_next_batch() -> BatchOutcome | None:
-    batch = claim_next_batch()
+def _process_next_batch(pass_started_at: datetime) -> BatchOutcome | None:
+    batch = claim_next_batch(pass_started_at)
     if batch is None:
         return None
     outcome = _send_batch(batch)

@@ -17,7 +17,7 @@ class TokenInUseError(Exception):
 
 @transaction.atomic
 def register_device(token: str, **fields: Any) -> Device:
-    """Creates the registration for `token`, or replaces it and revokes its earlier credentials.
+    """Create the registration for `token`, or replace it and revoke its earlier credentials.
 
     A replaced registration keeps its id, so that it stays in the batches that are pending.
     """

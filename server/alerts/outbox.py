@@ -18,7 +18,7 @@ ALERT_LIFETIME = timedelta(minutes=10)
 
 
 def enqueue_alerts(match: Match, drafts: Sequence[AlertDraft]) -> None:
-    """Stores `drafts` in order. Call it inside the transaction that stores the match's change."""
+    """Store `drafts` in order. Call it inside the transaction that stores the match's change."""
     if not drafts:
         return
     alerts = Alert.objects.bulk_create(
@@ -38,11 +38,11 @@ def enqueue_alerts(match: Match, drafts: Sequence[AlertDraft]) -> None:
 
 
 def count_pending_alerts() -> int:
-    """Counts alerts that some device is owed now. One held for a spoiler delay does not count."""
+    """Count alerts that some device is owed now. One held for a spoiler delay does not count."""
     batches = select_unexpired_batches().exclude(failure_count=0, due_at__gt=timezone.now())
     return batches.values("alert_id").distinct().count()
 
 
 def _derive_collapse_id(match_id: int, goal_key: str) -> str:
-    # APNs limits the collapse id to 64 bytes, and goal_key can contain the source's event id.
+    # APNs limits the collapse id to 64 bytes.
     return f"{match_id}-{hashlib.sha256(goal_key.encode()).hexdigest()[:16]}"

@@ -89,15 +89,15 @@ def _build_fields(alert: Alert, platform: str) -> dict[str, Any]:
 
 
 def _parse_failures(response: httpx.Response) -> dict[str, str]:
-    """Returns the error for each failed token. The empty token stands for the whole request."""
+    """Return the error for each failed token. The empty token stands for the whole request."""
     try:
         return {
             str(entry.get("token") or ""): str(entry.get("error"))
-            for entry in response.json()["logs"] or []
+            for entry in response.json().get("logs") or []
             if entry["type"] == "failed-push"
         }
-    except (ValueError, KeyError, TypeError) as error:
-        raise RelayError("POST api/push returned a body without a valid `logs` field") from error
+    except (AttributeError, KeyError, TypeError, ValueError) as error:
+        raise RelayError("POST api/push returned a body that is not a gorush reply") from error
 
 
 def _classify_failures(errors_by_token: dict[str, str], token_count: int) -> RelayResult:

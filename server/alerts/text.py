@@ -45,7 +45,7 @@ def format_body(match: Match, draft: AlertDraft) -> str:
 
 
 def _describe_goal(match: Match, draft: AlertDraft) -> str:
-    """Returns, for example, "Harry Kane 45+2' (penalty) for England", without unknown parts."""
+    """Return, for example, "Harry Kane 45+2' (penalty) for England", without unknown parts."""
     parts = [draft.player_name[:MAX_PLAYER_NAME_LENGTH] or "Goal"]
     if draft.minute is not None:
         parts.append(f"{draft.minute}+{draft.extra}'" if draft.extra else f"{draft.minute}'")

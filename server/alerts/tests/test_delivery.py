@@ -159,4 +159,4 @@ def test_command_reports_what_it_sent(match, relay, capsys):
 
     call_command("send_alerts")
 
-    assert capsys.readouterr().out == "Pushes sent: 2. Alerts pending: 0.\n"
+    assert capsys.readouterr().out == "Sent 2 pushes; 0 alerts are pending\n"

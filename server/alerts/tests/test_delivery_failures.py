@@ -3,6 +3,7 @@ import random
 import httpx
 import pytest
 from django.contrib.auth.models import User
+from django.core.management import call_command
 
 from alerts.batches import DEVICE_IDS_PER_BATCH
 from alerts.delivery import MAX_RETRY_DELAY_SECONDS, send_due_alerts
@@ -41,6 +42,52 @@ def test_failed_request_is_retried(match, relay_route, clock, failure):
     clock.shift(1)
 
     assert (first_count, send_due_alerts()) == (0, 1)
+
+
+def test_successful_reply_without_logs_is_not_repeated(match, relay_route, clock):
+    relay_route.respond(json={"success": "ok", "counts": 1})
+    DeviceFactory()
+    enqueue_alerts(match, [GOAL])
+
+    send_for_duration(clock, 5)
+
+    assert relay_route.call_count == 1
+
+
+def test_pass_attempts_each_batch_once_while_relay_times_out(match, relay_route, clock):
+    def time_out(request):
+        clock.shift(15)
+        raise httpx.ReadTimeout("timed out")
+
+    relay_route.side_effect = time_out
+    for index in range(1, 4):
+        DeviceFactory(id=index * DEVICE_IDS_PER_BATCH)
+    enqueue_alerts(match, [GOAL])
+
+    send_due_alerts()
+
+    assert relay_route.call_count == 3
+
+
+def test_command_retries_without_waiting_for_the_retry_delay(match, relay):
+    device = DeviceFactory()
+    relay.failing_request_tokens = {device.token}
+    enqueue_alerts(match, [GOAL, CORRECTION])
+    send_due_alerts()
+    relay.failing_request_tokens = set()
+
+    call_command("send_alerts")
+
+    assert relay.list_received_types(device) == ["GOAL", "CORRECTION"]
+
+
+def test_command_keeps_the_spoiler_delay(match, relay):
+    DeviceFactory(spoiler_delay_seconds=30)
+    enqueue_alerts(match, [GOAL])
+
+    call_command("send_alerts")
+
+    assert relay.deliveries == []
 
 
 def test_retry_delay_doubles_up_to_its_limit(match, relay, clock):
