@@ -6,18 +6,23 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SCREEN_MARGIN, textVariants } from '@/constants/tokens';
 import { fitFontSize } from '@/lib/cards/fitFontSize';
 
-const EMBLEM_WIDTH = 42;
-const BADGE_WIDTH = 100;
+import { estimateBadgeWidth, HeroBadge, type HeroBadgeProps } from './HeroBadge';
+
+/** Includes the gaps on both sides. */
+const EMBLEM_WIDTH = 48;
 const MIN_TITLE_SIZE = 26;
 const MIN_TITLE_SIZE_BESIDE_BADGE = 34;
 
 /** The badge moves down beside the detail when it would make the title too small. */
-function useTitleLayout(title: string): { fontSize: number; isBadgeBesideTitle: boolean } {
+function useTitleLayout(
+  title: string,
+  badgeText = '',
+): { fontSize: number; isBadgeBesideTitle: boolean } {
   const { width, fontScale } = useWindowDimensions();
   const rowWidth = width - 2 * SCREEN_MARGIN - EMBLEM_WIDTH;
   const fitTitle = (availableWidth: number) =>
     fitFontSize(title, availableWidth, textVariants.display.fontSize);
-  const sizeBesideBadge = fitTitle(rowWidth - BADGE_WIDTH * fontScale);
+  const sizeBesideBadge = fitTitle(rowWidth - estimateBadgeWidth(badgeText, fontScale));
   const isBadgeBesideTitle = sizeBesideBadge >= MIN_TITLE_SIZE_BESIDE_BADGE;
   const fontSize = isBadgeBesideTitle ? sizeBesideBadge : fitTitle(rowWidth);
   return { fontSize: Math.floor(Math.max(fontSize, MIN_TITLE_SIZE)), isBadgeBesideTitle };
@@ -29,7 +34,7 @@ interface HeroPanelProps {
   detail: string;
   /** A flag or an icon after the title. */
   emblem?: ReactNode;
-  badge?: ReactNode;
+  badge?: HeroBadgeProps;
   spokenLabel?: string;
   onPress: () => void;
 }
@@ -37,7 +42,8 @@ interface HeroPanelProps {
 /** The main statement of Home's hero. */
 export function HeroPanel(props: HeroPanelProps) {
   const { label, title, detail, emblem, badge, spokenLabel, onPress } = props;
-  const { fontSize, isBadgeBesideTitle } = useTitleLayout(title);
+  const { fontSize, isBadgeBesideTitle } = useTitleLayout(title, badge?.text);
+  const badgeElement = badge && <HeroBadge {...badge} />;
   return (
     <Touchable
       aria-label={spokenLabel ?? `${label}: ${title}. ${detail}`}
@@ -60,13 +66,13 @@ export function HeroPanel(props: HeroPanelProps) {
           </Text>
           {emblem}
         </View>
-        {isBadgeBesideTitle && badge}
+        {isBadgeBesideTitle && badgeElement}
       </View>
       <View style={styles.row}>
         <Text variant="bodyStrong" color="textOnTeam" style={styles.detail}>
           {detail}
         </Text>
-        {!isBadgeBesideTitle && badge}
+        {!isBadgeBesideTitle && badgeElement}
       </View>
     </Touchable>
   );

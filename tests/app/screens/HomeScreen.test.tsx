@@ -42,6 +42,15 @@ describe('the hero', () => {
     expect(screen.getByText('2 – 0 v Jordan')).toBeOnTheScreen();
   });
 
+  it('counts the kicks of a shoot-out when it says who leads', async () => {
+    const backend = createBackendStub({ checkpoint: 'penalty-shootout' });
+    backend.updateMatch(74, { homePens: 2, awayPens: 3 });
+
+    await renderApp({ teamId: TEAM_IDS.germany, backend });
+
+    expect(screen.getByText('Behind · Boston')).toBeOnTheScreen();
+  });
+
   it('keeps a postponed match as the next fixture', async () => {
     const backend = createBackendStub();
     backend.updateMatch(76, { status: 'POSTPONED' });
