@@ -2,7 +2,7 @@ import { useTournament } from '@/contexts/TournamentContext';
 import type { Match, Team } from '@/lib/api/types';
 import { getNextMatchIndex } from '@/lib/lineup/prediction';
 import { getTeamPerspective } from '@/lib/match/outcome';
-import { involvesTeam } from '@/lib/match/status';
+import { listTeamMatches } from '@/lib/match/teamMatches';
 
 export interface TeamSchedule {
   /** By kick-off. */
@@ -16,7 +16,7 @@ export interface TeamSchedule {
 
 export function useTeamSchedule(teamId: number): TeamSchedule {
   const { matches, findTeam } = useTournament();
-  const teamMatches = matches.filter((match) => involvesTeam(match, teamId));
+  const teamMatches = listTeamMatches(matches, teamId);
   const nextMatchIndex = getNextMatchIndex(teamMatches);
   return {
     teamMatches,
