@@ -2,11 +2,11 @@
 
 import ipaddress
 import socket
-import time
 
 import httpx
 from django.conf import settings
 
+from common.http_client import BodyTooLargeError, BoundedHttpClient
 from images.errors import ImageRefusedError, ImageUnavailableError
 
 MAX_BYTE_COUNT = 5_000_000
@@ -16,9 +16,10 @@ PORT_RANGE = range(65_536)
 RETRYABLE_CLIENT_ERRORS = frozenset({httpx.codes.REQUEST_TIMEOUT, httpx.codes.TOO_MANY_REQUESTS})
 
 
-def create_image_client() -> httpx.Client:
-    return httpx.Client(
-        timeout=TIMEOUT_SECONDS,
+def create_image_client() -> BoundedHttpClient:
+    return BoundedHttpClient(
+        timeout_seconds=TIMEOUT_SECONDS,
+        max_byte_count=MAX_BYTE_COUNT,
         # Without compression, MAX_BYTE_COUNT bounds memory use as well as the transfer.
         headers={"Accept": "image/jpeg, image/png, image/webp", "Accept-Encoding": "identity"},
         # Requests name an IP address, so a pooled connection could belong to another host.
@@ -27,29 +28,29 @@ def create_image_client() -> httpx.Client:
     )
 
 
-def download_image(client: httpx.Client, url: str) -> bytes:
+def download_image(client: BoundedHttpClient, url: str) -> bytes:
     try:
         return _follow_redirects(client, httpx.URL(url))
     except (httpx.InvalidURL, UnicodeError) as error:
         raise ImageRefusedError(f"url is malformed: {error}") from error
+    except BodyTooLargeError as error:
+        raise ImageRefusedError(str(error)) from error
     except (httpx.HTTPError, OSError) as error:
         raise ImageUnavailableError(f"request failed: {error!r}") from error
 
 
-def _follow_redirects(client: httpx.Client, url: httpx.URL) -> bytes:
-    deadline = time.monotonic() + TIMEOUT_SECONDS
+def _follow_redirects(client: BoundedHttpClient, url: httpx.URL) -> bytes:
     for _ in range(MAX_REDIRECT_COUNT + 1):
         # Connect to the checked address: a second DNS lookup could return a private one.
-        with client.stream(
-            "GET",
+        reply = client.fetch_reply(
             url.copy_with(host=_resolve_permitted_address(url)),
             headers={"Host": url.netloc.decode()},
             extensions={"sni_hostname": url.raw_host.decode()},
-        ) as response:
-            if not response.has_redirect_location:
-                _check_status(response.status_code)
-                return _read_body(response, deadline)
-            url = url.join(response.headers["Location"])
+        )
+        if not (httpx.codes.is_redirect(reply.status_code) and "Location" in reply.headers):
+            _check_status(reply.status_code)
+            return reply.body
+        url = url.join(reply.headers["Location"])
     raise ImageRefusedError(f"url redirects more than {MAX_REDIRECT_COUNT} times")
 
 
@@ -74,14 +75,3 @@ def _check_status(status_code: int) -> None:
         raise ImageUnavailableError(f"response status is {status_code}")
     if status_code != httpx.codes.OK:
         raise ImageRefusedError(f"response status is {status_code}")
-
-
-def _read_body(response: httpx.Response, deadline: float) -> bytes:
-    body = bytearray()
-    for chunk in response.iter_raw():
-        body += chunk
-        if len(body) > MAX_BYTE_COUNT:
-            raise ImageRefusedError(f"response body exceeds {MAX_BYTE_COUNT} bytes")
-        if time.monotonic() > deadline:
-            raise ImageUnavailableError(f"download exceeds {TIMEOUT_SECONDS} seconds")
-    return bytes(body)

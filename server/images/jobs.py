@@ -3,12 +3,12 @@ import time
 from concurrent.futures import Future, ThreadPoolExecutor
 from datetime import timedelta
 
-import httpx
 from django.core.files.base import ContentFile
 from django.db import transaction
 from django.db.models import Exists, ForeignObjectRel, OuterRef
 from django.utils import timezone
 
+from common.http_client import BoundedHttpClient
 from images.download import create_image_client, download_image
 from images.errors import ImageRefusedError, ImageUnavailableError
 from images.models import RemoteImage
@@ -29,7 +29,8 @@ def fetch_pending_images() -> int:
     """Download, resize and store the images that are due. Return how many were stored."""
     deadline = time.monotonic() + PASS_DURATION_SECONDS
     stored_count = 0
-    with create_image_client() as client, ThreadPoolExecutor(THREAD_COUNT) as executor:
+    client = create_image_client()
+    with ThreadPoolExecutor(THREAD_COUNT) as executor:
         while time.monotonic() < deadline and (images := _claim_due_images()):
             futures = [executor.submit(_fetch_resized_image, client, image) for image in images]
             stored_count += sum(map(_record_outcome, images, futures))
@@ -68,7 +69,7 @@ def _claim_due_images() -> list[RemoteImage]:
     return images
 
 
-def _fetch_resized_image(client: httpx.Client, image: RemoteImage) -> ResizedImage:
+def _fetch_resized_image(client: BoundedHttpClient, image: RemoteImage) -> ResizedImage:
     return resize_image(download_image(client, image.url), image.kind)
 
 

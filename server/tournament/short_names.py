@@ -1,25 +1,26 @@
 """The name that fits under a shirt. Seeded players carry their own; this names the rest."""
 
-import unicodedata
 from collections.abc import Iterable
+
+from common.text import fold_name
 
 SURNAME_PARTICLES = frozenset(
     {"abu", "al", "bani", "ben", "da", "de", "del", "den", "der", "di", "dos", "el", "la", "lo"}
     | {"mac", "st.", "ten", "ter", "van", "von"}
 )
-GENERATIONAL_SUFFIXES = frozenset({"jr", "jr.", "junior"})
+GENERATIONAL_SUFFIXES = frozenset({"jr", "junior"})
 FAMILY_NAME_FIRST_TEAM_CODES = frozenset({"KOR"})
 
 
 def derive_short_name(name: str, team_code: str, teammate_names: Iterable[str]) -> str:
     """Return the shortest form of `name` that is no form of any name in `teammate_names`."""
     taken_forms = {
-        _fold_text(form)
+        fold_name(form)
         for teammate_name in teammate_names
         for form in _list_name_forms(teammate_name, team_code)
     }
     forms = _list_name_forms(name, team_code)
-    return next((form for form in forms if _fold_text(form) not in taken_forms), forms[-1])
+    return next((form for form in forms if fold_name(form) not in taken_forms), forms[-1])
 
 
 def _list_name_forms(name: str, team_code: str) -> list[str]:
@@ -40,13 +41,8 @@ def _list_name_forms(name: str, team_code: str) -> list[str]:
 
 def _find_surname_index(words: list[str]) -> int:
     index = len(words) - 1
-    if _fold_text(words[index]) in GENERATIONAL_SUFFIXES:
+    if fold_name(words[index]) in GENERATIONAL_SUFFIXES:
         index -= 1
     while index > 1 and words[index - 1].lower() in SURNAME_PARTICLES:
         index -= 1
     return index
-
-
-def _fold_text(text: str) -> str:
-    decomposed = unicodedata.normalize("NFKD", text.casefold())
-    return "".join(character for character in decomposed if not unicodedata.combining(character))

@@ -166,7 +166,7 @@ def test_goal_arrives_after_database_outage(stack, live_match):
 @pytest.mark.parametrize(
     ("service", "fault", "expected_log"),
     [
-        ("source", "hang", "ReadTimeout"),
+        ("source", "hang", "exceeds 5 seconds"),
         ("source", "error", "returned status 503"),
         ("source", "empty", "must be JSON"),
         ("relay", "hang", "Timeout"),

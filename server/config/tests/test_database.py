@@ -1,5 +1,6 @@
 import pytest
 from django.db import connection
+from django.test.utils import CaptureQueriesContext
 
 from tournament.models import Team
 
@@ -18,3 +19,16 @@ def test_first_query_succeeds_after_the_database_closes_every_pooled_connection(
         )
 
     assert Team.objects.count() == 0
+
+
+@pytest.mark.django_db(transaction=True)
+@pytest.mark.parametrize(
+    "path", ["live", "tournament", "matches/1", "teams/1/squad", "teams/1/journey"]
+)
+def test_public_read_runs_in_one_snapshot(loaded_tournament, api_client, path):
+    with CaptureQueriesContext(connection) as queries:
+        api_client.get(f"/api/v1/{path}")
+
+    statements = [query["sql"] for query in queries]
+    assert "REPEATABLE READ" in statements[1]
+    assert statements.index("COMMIT") == len(statements) - 1

@@ -1,6 +1,5 @@
 from collections.abc import Callable
 from functools import cache
-from typing import Any
 
 from ingestion.records import (
     Listing,
@@ -20,7 +19,6 @@ class JsonMatchSource:
 
     def __init__(self, base_url: str, token: str) -> None:
         self._client = SourceHttpClient(base_url, token)
-        self._parsed_bodies_by_path: dict[str, tuple[bytes, Any]] = {}
 
     def fetch_matches(self) -> Listing[MatchRecord]:
         return self._fetch_parsed("/matches", parsing.parse_matches)
@@ -35,12 +33,7 @@ class JsonMatchSource:
         return self._fetch_parsed("/players", parsing.parse_players)
 
     def _fetch_parsed(self, path: str, parse_body: Callable[[str, bytes], Record]) -> Record:
-        """Parse each body once, because most polls receive the previous one."""
-        body = self._client.fetch_body(path)
-        previous = self._parsed_bodies_by_path.get(path)
-        result: Record = previous[1] if previous and previous[0] == body else parse_body(path, body)
-        self._parsed_bodies_by_path[path] = (body, result)
-        return result
+        return parse_body(path, self._client.fetch_body(path))
 
 
 @cache

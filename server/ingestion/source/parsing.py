@@ -2,6 +2,7 @@
 
 import json
 import reprlib
+from functools import lru_cache
 from typing import Any
 
 from rest_framework.exceptions import ValidationError
@@ -14,18 +15,25 @@ from ingestion.source.protocol import SourceError
 
 MAX_RECORD_COUNT = 2000
 
+MATCH_SERIALIZER = serializers.MatchSerializer()
+EVENT_SERIALIZER = serializers.EventSerializer()
+STATS_SERIALIZER = serializers.StatsSerializer()
+LINEUP_SERIALIZER = serializers.LineupSerializer()
+STANDING_SERIALIZER = serializers.StandingSerializer()
+PLAYER_SERIALIZER = serializers.PlayerSerializer()
+
 
 def parse_matches(path: str, body: bytes) -> Listing[MatchRecord]:
-    return _parse_listing(_decode_json(path, body), serializers.MatchSerializer(), path, "id")
+    return _parse_listing(_decode_json(path, body), MATCH_SERIALIZER, path, "id")
 
 
 def parse_standings(path: str, body: bytes) -> Listing[StandingRecord]:
     items = _decode_json(path, body)
-    return _parse_listing(items, serializers.StandingSerializer(), path, "teamId")
+    return _parse_listing(items, STANDING_SERIALIZER, path, "teamId")
 
 
 def parse_players(path: str, body: bytes) -> Listing[PlayerRecord]:
-    return _parse_listing(_decode_json(path, body), serializers.PlayerSerializer(), path, "id")
+    return _parse_listing(_decode_json(path, body), PLAYER_SERIALIZER, path, "id")
 
 
 def parse_match_detail(path: str, body: bytes) -> MatchDetailRecord:
@@ -34,12 +42,10 @@ def parse_match_detail(path: str, body: bytes) -> MatchDetailRecord:
         raise SourceError(f"{path} must be an object with a match, got {reprlib.repr(detail)}")
     events, stats, lineups = detail.get("events"), detail.get("stats"), detail.get("lineups")
     return MatchDetailRecord(
-        match=_parse_record(detail["match"], serializers.MatchSerializer(), f"{path} match"),
-        events=_parse_listing(events or [], serializers.EventSerializer(), f"{path} events", "id"),
-        stats=_parse_listing(stats or [], serializers.StatsSerializer(), f"{path} stats", "teamId"),
-        lineups=_parse_listing(
-            lineups or [], serializers.LineupSerializer(), f"{path} lineups", "teamId"
-        ),
+        match=_parse_record(detail["match"], MATCH_SERIALIZER, f"{path} match"),
+        events=_parse_listing(events or [], EVENT_SERIALIZER, f"{path} events", "id"),
+        stats=_parse_listing(stats or [], STATS_SERIALIZER, f"{path} stats", "teamId"),
+        lineups=_parse_listing(lineups or [], LINEUP_SERIALIZER, f"{path} lineups", "teamId"),
     )
 
 
@@ -80,10 +86,16 @@ def _parse_record(item: Any, serializer: serializers.RecordSerializer, location:
         log_invalid_field(location, "the record", item, "Expected an object.")
         return None
     try:
-        return serializer.run_validation(item)
+        return _validate_record(json.dumps(item), serializer)
     except ValidationError as error:
         field_name, messages = next(iter(as_serializer_error(error).items()))
         # A list field reports its errors in a dictionary keyed by index.
         reason = messages[0] if isinstance(messages, list) else "An item is invalid."
         log_invalid_field(location, field_name, item.get(field_name), reason)
         return None
+
+
+@lru_cache(maxsize=2 * MAX_RECORD_COUNT)
+def _validate_record(item_json: str, serializer: serializers.RecordSerializer) -> Any:
+    """Memoised, because a reply repeats nearly all records of the previous one."""
+    return serializer.run_validation(json.loads(item_json))

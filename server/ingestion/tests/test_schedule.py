@@ -169,6 +169,15 @@ def test_first_goal_after_task_has_run_enumerates_no_scenarios(settings, poll_ma
     assert calculate_certainty.cache_info().misses == miss_count
 
 
+def test_task_logs_that_no_tournament_is_loaded(db, settings, respx_mock, caplog):
+    settings.MATCH_SOURCE_URL = SOURCE_URL
+    respx_mock.get(f"{SOURCE_URL}/matches").respond(json=[])
+
+    tasks.poll_source()
+
+    assert caplog.messages == ["The match list has no valid record of a loaded match"]
+
+
 def test_command_reports_failed_source_and_does_not_raise(settings, source):
     settings.MATCH_SOURCE_URL = SOURCE_URL
     source.overrides = {"/matches": httpx.Response(503)}

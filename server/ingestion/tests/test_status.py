@@ -76,6 +76,14 @@ def test_abandoned_match_with_new_date_starts_again(simulator):
     assert (simulator.score, simulator.event_ids) == ((None, None), [])
 
 
+def test_suspended_match_reported_as_scheduled_with_past_kickoff_keeps_score(simulator):
+    simulator.poll((1, 0), GOAL, status="SUSPENDED")
+
+    simulator.poll(None, status="SCHEDULED")
+
+    assert (simulator.state.summary.status, simulator.score) == ("SUSPENDED", (1, 0))
+
+
 @pytest.mark.parametrize("status", ["SCHEDULED", "POSTPONED"])
 def test_finished_match_ignores_unplayed_status(last_minute, status):
     last_minute.poll((1, 0), GOAL, **FULL_TIME)

@@ -107,6 +107,34 @@ def test_score_updates_when_detail_request_fails(poll_match, source, get_score):
     assert get_score() == (1, 0)
 
 
+def test_record_without_teams_takes_them_from_fixture(poll_match, get_score):
+    poll_match((1, 0), GOAL, homeTeamId=None, awayTeamId=None)
+
+    assert get_score() == (1, 0)
+
+
+@pytest.mark.parametrize(("detail_match_id", "expected_score"), [(1, (1, 0)), (2, (0, 0))])
+def test_score_comes_from_detail_only_if_it_describes_the_match(
+    poll_match, source, run_poll, get_score, detail_match_id, expected_score
+):
+    source.details[1]["match"] = source.matches[1] | {"id": detail_match_id, "homeGoals": 1}
+
+    run_poll()
+
+    assert get_score() == expected_score
+
+
+def test_recovery_of_source_is_published_although_no_match_changed(
+    poll_match, run_poll, monkeypatch, django_capture_on_commit_callbacks
+):
+    monkeypatch.setattr(changes, "publish_change", publish_change := Mock())
+
+    with django_capture_on_commit_callbacks(execute=True):
+        run_poll(after_seconds=60)
+
+    assert publish_change.call_count == 1
+
+
 def test_empty_stats_and_lineups_delete_nothing(poll_match, source, run_poll, get_detail):
     source.details[1] |= {"stats": [build_stats_json()], "lineups": [build_lineup_json()]}
     run_poll()

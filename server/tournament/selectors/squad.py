@@ -4,11 +4,8 @@ from dateutil.relativedelta import relativedelta
 from django.db.models import Q
 from django.utils import timezone
 
-from tournament.models import IN_PROGRESS_STATUSES, MatchEvent, MatchStatus, Player, Team
+from tournament.models import STARTED_STATUSES, MatchEvent, Player, Team
 from tournament.rules.player_totals import PlayerEvent, PlayerTotals, calculate_player_totals
-
-# A lineup is published before kick-off, and is no appearance until then.
-STARTED_STATUSES = (*IN_PROGRESS_STATUSES, MatchStatus.FT)
 
 
 @dataclass(frozen=True)
@@ -28,6 +25,7 @@ class SquadMember:
 
 
 def list_squad_members(team: Team) -> list[SquadMember]:
+    # A lineup is published before kick-off, and is no appearance until then.
     lineups = team.lineups.filter(match__status__in=STARTED_STATUSES)
     # Filtered by match and not by team, because an own goal carries the opponent's team id.
     event_rows = (

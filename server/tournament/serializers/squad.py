@@ -1,8 +1,9 @@
+from typing import Any
+
 from rest_framework import serializers
 
 from tournament.models import EventType, Position
 from tournament.rules.player_totals import PlayerEvent
-from tournament.selectors.squad import SquadMember
 
 
 class PlayerGoalSerializer(serializers.Serializer[PlayerEvent]):
@@ -12,7 +13,7 @@ class PlayerGoalSerializer(serializers.Serializer[PlayerEvent]):
     type = serializers.ChoiceField(EventType.choices)
 
 
-class PlayerSerializer(serializers.Serializer[SquadMember]):
+class PlayerSerializer(serializers.Serializer[Any]):
     id = serializers.IntegerField(source="player.id")
     teamId = serializers.IntegerField(source="player.team_id")
     name = serializers.CharField(source="player.name")

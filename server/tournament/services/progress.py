@@ -47,7 +47,9 @@ def warm_progress_cache(version: int) -> None:
     """
     with read_snapshot():
         tournament = TournamentRows().build_rule_input()
-    determine_certainty(tournament)
+    # There is no group before load_tournament has run.
+    if tournament.groups:
+        determine_certainty(tournament)
 
 
 def _save_standings(progress: Progress, standings: Mapping[int, Standing]) -> list[bool]:
@@ -70,7 +72,7 @@ def _save_standings(progress: Progress, standings: Mapping[int, Standing]) -> li
                 "is_live": row.is_live,
             }
             if standing := standings.get(row.team_id):
-                changes.append(_update_row(standing, values))
+                changes.append(_save_fields(standing, assign_fields(standing, values)))
             else:
                 Standing.objects.create(team_id=row.team_id, **values)
                 changes.append(True)
@@ -78,16 +80,14 @@ def _save_standings(progress: Progress, standings: Mapping[int, Standing]) -> li
 
 
 def _save_teams(progress: Progress, teams: list[Team]) -> list[bool]:
-    return [
-        _update_row(
-            team,
-            {
-                "qualification": QUALIFICATION_BY_VERDICT[progress.certainty.verdicts[team.id]],
-                "eliminated": progress.is_eliminated(team.id),
-            },
-        )
-        for team in teams
-    ]
+    changes = []
+    for team in teams:
+        values = {
+            "qualification": QUALIFICATION_BY_VERDICT[progress.certainty.verdicts[team.id]],
+            "eliminated": progress.is_eliminated(team.id),
+        }
+        changes.append(_save_fields(team, assign_fields(team, values)))
+    return changes
 
 
 def _save_pairings(progress: Progress, matches: list[Match]) -> list[bool]:
@@ -113,12 +113,11 @@ def _save_pairings(progress: Progress, matches: list[Match]) -> list[bool]:
                     "projected_away_team_id": projected_away_id,
                 },
             )
-            match.save(update_fields=changed_names)
-            changes.append(bool(changed_names))
+            changes.append(_save_fields(match, changed_names))
     return changes
 
 
-def _update_row(row: models.Model, values: Mapping[str, object]) -> bool:
-    changed_names = assign_fields(row, values)
-    row.save(update_fields=changed_names)
-    return bool(changed_names)
+def _save_fields(row: models.Model, field_names: set[str]) -> bool:
+    if field_names:
+        row.save(update_fields=field_names)
+    return bool(field_names)

@@ -20,4 +20,4 @@ class SquadView(APIView):
         """The team's current players, by shirt number, with their tournament totals."""
         with read_snapshot():
             members = list_squad_members(get_object_or_404(Team, id=id))
-        return Response([PlayerSerializer(member).data for member in members])
+        return Response(PlayerSerializer(members, many=True).data)
