@@ -4,6 +4,7 @@ import { createElement } from 'react';
 
 import { App } from '@/app/App';
 import { DeviceAdsGateway } from '@/gateways/ads/DeviceAdsGateway';
+import { DeviceAppearanceGateway } from '@/gateways/appearance/DeviceAppearanceGateway';
 import { DeviceBillingGateway } from '@/gateways/billing/DeviceBillingGateway';
 import { DeviceBrowserGateway } from '@/gateways/browser/DeviceBrowserGateway';
 import { DeviceCalendarGateway } from '@/gateways/calendar/DeviceCalendarGateway';
@@ -18,6 +19,7 @@ const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
 
 const gateways: Gateways = {
   ads: new DeviceAdsGateway(),
+  appearance: new DeviceAppearanceGateway(),
   billing: new DeviceBillingGateway(),
   browser: new DeviceBrowserGateway(),
   calendar: new DeviceCalendarGateway(),

@@ -1,3 +1,6 @@
+// Expected dates and times in tests are in this zone.
+process.env.TZ = 'Europe/London';
+
 const transformedPackages = [
   '(jest-)?react-native',
   '@react-native',
@@ -20,4 +23,11 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: [
+    createProject('ios'),
+    // lib/ imports nothing from React Native, so its tests run under one preset.
+    { ...createProject('android'), testPathIgnorePatterns: ['<rootDir>/tests/lib/'] },
+  ],
+  testTimeout: 60_000,
+};

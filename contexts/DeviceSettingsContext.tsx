@@ -18,11 +18,14 @@ export function useIsMotionReduced(): boolean {
 
 /** Follows the phone's time zone, 12/24-hour clock and reduced-motion setting. */
 export function DeviceSettingsProvider({ children }: { children: ReactNode }) {
-  const [{ timeZone, uses24hourClock }] = useCalendars();
+  const [{ uses24hourClock }] = useCalendars();
+  // `useCalendars` renders this again when the zone changes, but Hermes on iOS throws for some of
+  // its zone names, such as Asia/Kolkata. It always accepts the name that it reports itself.
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const [isMotionReduced, setIsMotionReduced] = useState(false);
 
   const dateFormatter = useMemo(
-    () => new DateFormatter({ timeZone: timeZone ?? undefined, is24Hour: uses24hourClock ?? true }),
+    () => new DateFormatter({ timeZone, is24Hour: uses24hourClock ?? true }),
     [timeZone, uses24hourClock],
   );
 

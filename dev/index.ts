@@ -5,6 +5,7 @@ import { createElement, Fragment } from 'react';
 import { Platform } from 'react-native';
 
 import { App } from '@/app/App';
+import { DeviceAppearanceGateway } from '@/gateways/appearance/DeviceAppearanceGateway';
 import { DeviceNetworkGateway } from '@/gateways/network/DeviceNetworkGateway';
 import { DeviceShareGateway } from '@/gateways/share/DeviceShareGateway';
 
@@ -14,6 +15,7 @@ import { readLaunchOptions } from './entry/readLaunchOptions';
 import { simulateFontScale } from './entry/simulateFontScale';
 import { BrowserShareGateway } from './fakes/BrowserShareGateway';
 import { FakeAdsGateway } from './fakes/FakeAdsGateway';
+import { FakeAppearanceGateway } from './fakes/FakeAppearanceGateway';
 import { FakeBillingGateway } from './fakes/FakeBillingGateway';
 import { FakeBrowserGateway } from './fakes/FakeBrowserGateway';
 import { FakeCalendarGateway } from './fakes/FakeCalendarGateway';
@@ -21,17 +23,19 @@ import { FakePushGateway } from './fakes/FakePushGateway';
 import { FakeTrackingGateway } from './fakes/FakeTrackingGateway';
 
 const { apiUrl, stubUrl, fontScale, hasMenu } = readLaunchOptions();
-if (Platform.OS === 'web') applyPreviewStyles();
+const isBrowser = Platform.OS === 'web';
+if (isBrowser) applyPreviewStyles();
 if (fontScale !== 1) simulateFontScale(fontScale);
 
 const gateways = {
   ads: new FakeAdsGateway(),
+  appearance: isBrowser ? new FakeAppearanceGateway() : new DeviceAppearanceGateway(),
   billing: new FakeBillingGateway(),
   browser: new FakeBrowserGateway(openBrowserAsync),
   calendar: new FakeCalendarGateway(),
   network: new DeviceNetworkGateway(),
   push: new FakePushGateway(stubUrl),
-  share: Platform.OS === 'web' ? new BrowserShareGateway() : new DeviceShareGateway(),
+  share: isBrowser ? new BrowserShareGateway() : new DeviceShareGateway(),
   storage: AsyncStorage,
   tracking: new FakeTrackingGateway(),
 };

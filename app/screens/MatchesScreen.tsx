@@ -14,7 +14,7 @@ import { SCREEN_MARGIN } from '@/constants/tokens';
 import { useTournament } from '@/contexts/TournamentContext';
 import { useFollowedTeam } from '@/hooks/useFollowState';
 import { useLiveMatches } from '@/hooks/useLive';
-import { involvesTeam } from '@/lib/match/status';
+import { listTeamMatches } from '@/lib/match/teamMatches';
 
 type MatchFilter = keyof typeof matchesStrings.filters;
 
@@ -26,7 +26,7 @@ export function MatchesScreen() {
   const hasLiveMatch = liveMatches.length > 0;
   const { filters } = matchesStrings;
   const matchesByFilter = {
-    MY_TEAM: matches.filter((match) => involvesTeam(match, team.id)),
+    MY_TEAM: listTeamMatches(matches, team.id),
     LIVE: liveMatches,
     ALL: matches,
   };

@@ -13,7 +13,7 @@ import { SCREEN_MARGIN } from '@/constants/tokens';
 import { ThemeProvider, useTheme } from '@/contexts/ThemeContext';
 import { useTournament } from '@/contexts/TournamentContext';
 import type { Team } from '@/lib/api/types';
-import { findDecidedFinal } from '@/lib/journey/teamMatches';
+import { findDecidedFinal } from '@/lib/match/teamMatches';
 
 import { BracketCard } from './BracketCard';
 

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { lineupStrings } from '@/constants/strings/lineup';
 import { useTournament } from '@/contexts/TournamentContext';
 import type { Team } from '@/lib/api/types';
-import { findCurrentMatch, findDecidedFinal } from '@/lib/journey/teamMatches';
+import { findCurrentMatch, findDecidedFinal } from '@/lib/match/teamMatches';
 
 /** Shown while the team has a match to play, or may still get one. */
 export function FixtureActions({ team }: { team: Team }) {

@@ -8,8 +8,8 @@ import { useMatchSummary } from '@/hooks/useMatchSummary';
 import { useNow } from '@/hooks/useNow';
 import type { Match } from '@/lib/api/types';
 import { formatCountdown } from '@/lib/journey/format';
-import { orientScore } from '@/lib/journey/orientScore';
 import { formatMatchStatus, formatScore, formatStageName } from '@/lib/match/format';
+import { orientScore } from '@/lib/match/orientScore';
 import { getTeamPerspective } from '@/lib/match/outcome';
 import { hasStarted } from '@/lib/match/status';
 
@@ -18,10 +18,13 @@ import { HeroPanel } from './HeroPanel';
 const COUNTDOWN_INTERVAL_MS = 15_000;
 
 /** From the home side's point of view. In a shoot-out, the kicks decide. */
-function formatMargin({ homeGoals, awayGoals, homePens, awayPens }: Match): string {
+function formatMargin(
+  { homeGoals, awayGoals, homePens, awayPens }: Match,
+  opponentName: string,
+): string {
   const margin = (homeGoals ?? 0) - (awayGoals ?? 0) || (homePens ?? 0) - (awayPens ?? 0);
-  if (margin === 0) return homeStrings.margins.level;
-  return margin > 0 ? homeStrings.margins.ahead : homeStrings.margins.behind;
+  if (margin === 0) return homeStrings.margins.level(opponentName);
+  return homeStrings.margins[margin > 0 ? 'ahead' : 'behind'](opponentName);
 }
 
 /** The team's next match with a countdown, or its match in progress with its own score first. */
@@ -34,7 +37,6 @@ export function FixturePanel({ fixture, teamId }: { fixture: Match; teamId: numb
   const { side, opponentSide } = getTeamPerspective(match, teamId);
   const orientedMatch = orientScore(match, side);
   const opponent = summary[opponentSide];
-  const versus = journeyStrings.versus(opponent.name);
   const status = formatMatchStatus(orientedMatch);
   const sharedProps = {
     emblem: opponent.team && <Flag team={opponent.team} size={32} hasRing />,
@@ -42,12 +44,13 @@ export function FixturePanel({ fixture, teamId }: { fixture: Match; teamId: numb
   };
 
   if (hasStarted(match)) {
+    const score = formatScore(orientedMatch.homeGoals, orientedMatch.awayGoals);
     return (
       <HeroPanel
         {...sharedProps}
         label={`${homeStrings.live} · ${formatStageName(match)}`}
-        title={`${formatScore(orientedMatch.homeGoals, orientedMatch.awayGoals)} ${versus}`}
-        detail={`${formatMargin(orientedMatch)} · ${match.city}`}
+        title={[summary[side].team?.code, score, opponent.team?.code].join(' ')}
+        detail={`${formatMargin(orientedMatch, opponent.name)} · ${match.city}`}
         badge={{ text: status, isLive: true }}
         spokenLabel={`${homeStrings.live}: ${summary.spokenLabel}`}
       />
@@ -61,7 +64,7 @@ export function FixturePanel({ fixture, teamId }: { fixture: Match; teamId: numb
     <HeroPanel
       {...sharedProps}
       label={`${homeStrings.next} · ${formatStageName(match)}`}
-      title={versus}
+      title={journeyStrings.versus(opponent.name)}
       detail={`${kickoff} · ${match.city}`}
       badge={isPostponed ? undefined : { text: countdown, isLive: false }}
     />

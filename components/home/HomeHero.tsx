@@ -13,7 +13,7 @@ import { useTournament } from '@/contexts/TournamentContext';
 import { useMatchSummary } from '@/hooks/useMatchSummary';
 import type { Journey, Match, Team } from '@/lib/api/types';
 import { formatTeamStatus } from '@/lib/journey/format';
-import { findCurrentMatch, findDecidedFinal } from '@/lib/journey/teamMatches';
+import { findCurrentMatch, findDecidedFinal } from '@/lib/match/teamMatches';
 
 import { FixturePanel } from './FixturePanel';
 import { HeroPanel } from './HeroPanel';

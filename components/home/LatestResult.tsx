@@ -5,8 +5,8 @@ import { Text } from '@/components/ui/Text';
 import { homeStrings } from '@/constants/strings/home';
 import { useDateFormatter } from '@/contexts/DeviceSettingsContext';
 import { useTournament } from '@/contexts/TournamentContext';
-import { findLatestResult } from '@/lib/journey/teamMatches';
 import { involvesTeam } from '@/lib/match/status';
+import { findLatestResult } from '@/lib/match/teamMatches';
 
 /** Until the team has a result, the opening match is shown instead, unless the hero has it. */
 export function LatestResult({ teamId }: { teamId: number }) {

@@ -12,8 +12,8 @@ import { useTournament } from '@/contexts/TournamentContext';
 import { useLatestMatch } from '@/hooks/useLive';
 import { useNow } from '@/hooks/useNow';
 import type { Match } from '@/lib/api/types';
-import { orientScore } from '@/lib/journey/orientScore';
 import type { JourneyStep } from '@/lib/journey/types';
+import { orientScore } from '@/lib/match/orientScore';
 import {
   describeMatchStatus,
   formatMatchStatus,

@@ -4,6 +4,6 @@ import type { OpenSocket } from '@/lib/sync/subscribeToLiveSocket';
 export interface NetworkGateway {
   fetch: FetchFunction;
   openSocket: OpenSocket;
-  /** Returns the function that unsubscribes. */
+  /** May repeat the current state. Returns the function that unsubscribes. */
   onConnectivityChange(handler: (isConnected: boolean) => void): () => void;
 }

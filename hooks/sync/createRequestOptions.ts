@@ -1,7 +1,7 @@
 import { type QueryClient, queryOptions } from '@tanstack/react-query';
 
 import type { Services } from '@/contexts/ServicesContext';
-import type { ReceivedState, Resource } from '@/lib/sync/Resource';
+import { getLatestVersion, type ReceivedState, type Resource } from '@/lib/sync/Resource';
 import { liveResource } from '@/lib/sync/resources';
 
 const MAX_LIVE_AGE_MS = 15_000;
@@ -20,7 +20,7 @@ export function createRequestOptions<Value>(services: Services, resource: Resour
   const { api, responseStore } = services;
 
   async function requestResource(client: QueryClient): Promise<number> {
-    const version = responseStore.getReceived(liveResource)?.version ?? 0;
+    const version = getLatestVersion(responseStore.getReceivedState());
     const value = await api.sendAndValidate(resource.schema, resource.sendRequest);
     const mayBeDelayed = responseStore.delayQueue.delayMs > 0 && resource.canReveal;
     if (mayBeDelayed && resource.key !== liveResource.key) {

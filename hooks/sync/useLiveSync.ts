@@ -1,25 +1,27 @@
 import { focusManager, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { useSettings } from '@/hooks/useSettings';
-import type { Match } from '@/lib/api/types';
+import type { Tournament } from '@/lib/api/types';
 import { calculatePollDelayMs } from '@/lib/sync/pollSchedule';
 import { liveResource } from '@/lib/sync/resources';
 import { subscribeToLiveSocket } from '@/lib/sync/subscribeToLiveSocket';
 
 import { createRequestOptions } from './createRequestOptions';
+import { useIsConnected } from './useIsConnected';
 import { useOutdatedRefetch } from './useOutdatedRefetch';
+import type { ResourceState } from './useResource';
 
 /** Keeps the live document current in the foreground, by polling and over the socket. */
-export function useLiveSync(matches: readonly Match[]): { isOffline: boolean } {
+export function useLiveSync(snapshotState: ResourceState<Tournament>): { isOffline: boolean } {
   const services = useServices();
   const { api, gateways, responseStore } = services;
   const queryClient = useQueryClient();
   const isForeground = useIsForeground();
   const { spoilerDelaySeconds } = useSettings().settings;
-  const [isConnected, setIsConnected] = useState(true);
+  const isConnected = useIsConnected();
 
   const { isError, refetch } = useQuery({
     ...createRequestOptions(services, liveResource),
@@ -27,11 +29,13 @@ export function useLiveSync(matches: readonly Match[]): { isOffline: boolean } {
     refetchInterval: (query) =>
       calculatePollDelayMs({
         hasLiveMatch: responseStore.getLiveMatches().length > 0,
-        hasLastPollFailed: query.state.status === 'error',
-        matches,
+        hasLastPollFailed: query.state.status === 'error' || snapshotState.isError,
+        matches: snapshotState.data?.matches ?? [],
         nowMs: Date.now(),
       }),
   });
+
+  const isOffline = isError || snapshotState.isError || !isConnected;
 
   useOutdatedRefetch(isForeground);
 
@@ -42,11 +46,12 @@ export function useLiveSync(matches: readonly Match[]): { isOffline: boolean } {
   }, [responseStore, spoilerDelaySeconds]);
 
   useEffect(() => {
+    // Only while offline, because Android also reports every change of signal strength.
+    if (!isOffline || !isForeground) return;
     return gateways.network.onConnectivityChange((isNowConnected) => {
-      setIsConnected(isNowConnected);
-      if (isNowConnected && focusManager.isFocused()) void refetch({ cancelRefetch: false });
+      if (isNowConnected) void refetch({ cancelRefetch: false });
     });
-  }, [gateways, refetch]);
+  }, [isOffline, isForeground, gateways, refetch]);
 
   useEffect(() => {
     if (!isForeground || !isConnected) return;
@@ -57,5 +62,5 @@ export function useLiveSync(matches: readonly Match[]): { isOffline: boolean } {
     });
   }, [isForeground, isConnected, gateways, api, responseStore, queryClient]);
 
-  return { isOffline: isError || !isConnected };
+  return { isOffline };
 }

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { createMatchDetailResource, liveResource, tournamentResource } from '@/lib/sync/resources';
+import { createMatchDetailResource } from '@/lib/sync/resources';
 
 import { createRequestOptions } from './createRequestOptions';
 
@@ -16,11 +16,7 @@ export function useOutdatedRefetch(isEnabled: boolean): void {
   useEffect(() => {
     if (!isEnabled) return;
     const { responseStore } = services;
-    const getReceivedState = () => ({
-      live: responseStore.getReceived(liveResource),
-      tournament: responseStore.getReceived(tournamentResource),
-    });
-    let checkedState = getReceivedState();
+    let checkedState = responseStore.getReceivedState();
 
     function refetchOutdated({ includeFailed }: { includeFailed: boolean }): void {
       void queryClient.invalidateQueries(
@@ -45,7 +41,7 @@ export function useOutdatedRefetch(isEnabled: boolean): void {
     }
 
     const unsubscribe = responseStore.subscribe(() => {
-      const receivedState = getReceivedState();
+      const receivedState = responseStore.getReceivedState();
       const hasNewLive = receivedState.live !== checkedState.live;
       if (!hasNewLive && receivedState.tournament === checkedState.tournament) return;
       checkedState = receivedState;

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/constants/durations';
 import type { ApiClient } from '@/lib/api/ApiClient';
 import type { StateStore } from '@/lib/storage/StateStore';
 
@@ -13,7 +14,7 @@ import {
  * Renewal restores a registration that the server dropped. It is daily and not per launch, because
  * a goal alert makes every fan launch the app in the same second.
  */
-export const RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
+export const RENEWAL_INTERVAL_MS = DAY_MS;
 
 /** Makes the server hold `registration`, or nothing when it is null. Calls must not overlap. */
 export async function syncRegistration(

@@ -1,14 +1,15 @@
+import { DAY_MS, HOUR_MS } from '@/constants/durations';
 import { calendarStrings } from '@/constants/strings/calendar';
 import type { Match } from '@/lib/api/types';
 import { formatStageName } from '@/lib/match/format';
-import { involvesTeam } from '@/lib/match/status';
+import { listTeamMatches } from '@/lib/match/teamMatches';
 import type { IndexedTournament } from '@/lib/team/indexTournament';
 
 import type { CalendarEventDetails, TimeRange } from './calendarEvent';
 
-const EVENT_DURATION_MS = 2 * 3_600_000;
+const EVENT_DURATION_MS = 2 * HOUR_MS;
 /** Covers an event that still has a kick-off time from before a change of schedule. */
-const SEARCH_MARGIN_MS = 30 * 86_400_000;
+const SEARCH_MARGIN_MS = 30 * DAY_MS;
 const MATCH_MARKER_PATTERN = /\[pennant-match-(\d+)\]/;
 
 export interface FixtureEvent {
@@ -18,9 +19,9 @@ export interface FixtureEvent {
 
 /** One event for each match of the team whose pairing is known. */
 export function listFixtureEvents(tournament: IndexedTournament, teamId: number): FixtureEvent[] {
-  return tournament.matches
-    .filter((match) => involvesTeam(match, teamId))
-    .flatMap((match) => buildFixtureEvent(tournament, match) ?? []);
+  return listTeamMatches(tournament.matches, teamId).flatMap(
+    (match) => buildFixtureEvent(tournament, match) ?? [],
+  );
 }
 
 /** Returns the match id in an event's notes, which marks the event as one that the app created. */

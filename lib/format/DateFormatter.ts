@@ -1,6 +1,5 @@
+import { DAY_MS } from '@/constants/durations';
 import { commonStrings } from '@/constants/strings/common';
-
-const DAY_MS = 86_400_000;
 
 type Instant = string | number;
 
@@ -10,7 +9,7 @@ export class DateFormatter {
   private readonly dayFormat: Intl.DateTimeFormat;
   private readonly numericDayFormat: Intl.DateTimeFormat;
 
-  constructor({ timeZone, is24Hour }: { timeZone?: string; is24Hour: boolean }) {
+  constructor({ timeZone, is24Hour }: { timeZone: string; is24Hour: boolean }) {
     this.timeFormat = is24Hour
       ? new Intl.DateTimeFormat('en-GB', { timeZone, hour: '2-digit', minute: '2-digit' })
       : new Intl.DateTimeFormat('en-US', { timeZone, hour: 'numeric', minute: '2-digit' });

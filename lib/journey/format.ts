@@ -1,11 +1,10 @@
+import { MINUTE_MS } from '@/constants/durations';
 import { homeStrings } from '@/constants/strings/home';
 import { journeyStrings } from '@/constants/strings/journey';
 import { matchStrings } from '@/constants/strings/match';
 import type { Journey, Standing, Team } from '@/lib/api/types';
 
 import type { ProjectedRoute } from './types';
-
-const MINUTE_MS = 60_000;
 
 /** The Journey's title: "Three wins from the title". */
 export function formatJourneyHeadline(journey: Journey | undefined, team: Team): string {

@@ -1,6 +1,6 @@
 import { journeySchema } from '@/lib/api/schemas/journey';
 import type { Journey, Team } from '@/lib/api/types';
-import type { Resource } from '@/lib/sync/Resource';
+import { getLatestVersion, type Resource } from '@/lib/sync/Resource';
 
 export function createJourneyResource(teamId: number): Resource<Journey> {
   return {
@@ -9,8 +9,7 @@ export function createJourneyResource(teamId: number): Resource<Journey> {
     sendRequest: (client, signal) =>
       client.GET('/api/v1/teams/{id}/journey', { params: { path: { id: teamId } }, signal }),
     merge: (previous, next) => (next.version < previous.version ? previous : next),
-    isOutdated: ({ value }, { live, tournament }) =>
-      value.version < Math.max(live?.version ?? 0, tournament?.version ?? 0),
+    isOutdated: ({ value }, received) => value.version < getLatestVersion(received),
     // A goal in any match can change the team's outlook or a projected opponent.
     canReveal: () => true,
   };

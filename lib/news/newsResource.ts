@@ -1,5 +1,6 @@
 import { object, type Schema } from 'yup';
 
+import { MINUTE_MS } from '@/constants/durations';
 import {
   booleanField,
   createListField,
@@ -11,7 +12,7 @@ import {
 import type { News } from '@/lib/api/types';
 import type { Resource } from '@/lib/sync/Resource';
 
-const MAX_AGE_MS = 2 * 60_000;
+const MAX_AGE_MS = 2 * MINUTE_MS;
 
 const newsSchema: Schema<News> = object({
   items: createListField(
@@ -35,5 +36,11 @@ export function createNewsResource(teamId: number): Resource<News> {
     sendRequest: (client, signal) =>
       client.GET('/api/v1/news', { params: { query: { teamId } }, signal }),
     maxAgeMs: MAX_AGE_MS,
+    canReveal: () => true,
+    conceal: (news, liveMatches) => {
+      const kickoffMs = Math.min(...liveMatches.map(({ kickoffUtc }) => Date.parse(kickoffUtc)));
+      const items = news.items.filter(({ publishedAt }) => Date.parse(publishedAt) < kickoffMs);
+      return { ...news, items };
+    },
   };
 }

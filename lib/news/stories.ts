@@ -1,9 +1,6 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/durations';
 import { newsStrings } from '@/constants/strings/news';
 import type { NewsItem } from '@/lib/api/types';
-
-const MINUTE_MS = 60_000;
-const MINUTES_PER_HOUR = 60;
-const HOURS_PER_DAY = 24;
 
 export function splitStories(
   items: readonly NewsItem[],
@@ -17,10 +14,9 @@ export function splitStories(
 
 /** "Just now", "12 min ago", "3 h ago" or "2 days ago". */
 export function formatStoryAge(publishedAt: string, nowMs: number): string {
-  const minuteCount = Math.floor((nowMs - Date.parse(publishedAt)) / MINUTE_MS);
-  const hourCount = Math.floor(minuteCount / MINUTES_PER_HOUR);
-  if (minuteCount < 1) return newsStrings.justNow;
-  if (hourCount < 1) return newsStrings.minutesAgo(minuteCount);
-  if (hourCount < HOURS_PER_DAY) return newsStrings.hoursAgo(hourCount);
-  return newsStrings.daysAgo(Math.floor(hourCount / HOURS_PER_DAY));
+  const ageMs = nowMs - Date.parse(publishedAt);
+  if (ageMs < MINUTE_MS) return newsStrings.justNow;
+  if (ageMs < HOUR_MS) return newsStrings.minutesAgo(Math.floor(ageMs / MINUTE_MS));
+  if (ageMs < DAY_MS) return newsStrings.hoursAgo(Math.floor(ageMs / HOUR_MS));
+  return newsStrings.daysAgo(Math.floor(ageMs / DAY_MS));
 }

@@ -6,6 +6,8 @@ export const THEME_PREFERENCES = ['LIGHT', 'DARK', 'SYSTEM'] as const;
 export const ALERT_SCOPES = ['MY_TEAM', 'ALL'] as const;
 export const SPOILER_DELAYS_SECONDS = [0, 30, 60, 120] as const;
 
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+
 function isStringRecord(value: unknown): value is Record<string, string> {
   return (
     typeof value === 'object' &&

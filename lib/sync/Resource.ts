@@ -9,6 +9,11 @@ export interface ReceivedState {
   tournament: Tournament | undefined;
 }
 
+/** The newest tournament version that is known; 0 before any response. */
+export function getLatestVersion({ live, tournament }: ReceivedState): number {
+  return Math.max(live?.version ?? 0, tournament?.version ?? 0);
+}
+
 /** One GET response of the API, and how it is ordered, refreshed and delayed. */
 export interface Resource<Value> {
   key: string;

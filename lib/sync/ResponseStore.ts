@@ -1,10 +1,14 @@
+import { HOUR_MS } from '@/constants/durations';
 import type { Match } from '@/lib/api/types';
 import type { KeyValueStorage } from '@/lib/storage/KeyValueStorage';
 
 import { DelayQueue } from './DelayQueue';
-import type { ReceivedResponse, Resource } from './Resource';
-import { liveResource } from './resources';
+import type { ReceivedResponse, ReceivedState, Resource } from './Resource';
+import { liveResource, tournamentResource } from './resources';
 import { readCachedResponse, writeCachedResponse } from './responseCache';
+
+/** Longer than any match, so an older live document lists none that can still be spoiled. */
+const MAX_LIVE_DOCUMENT_AGE_MS = 4 * HOUR_MS;
 
 interface Entry<Value> {
   received?: Value;
@@ -38,12 +42,19 @@ export class ResponseStore {
     return this.getEntry(resource).received;
   }
 
+  getReceivedState(): ReceivedState {
+    return {
+      live: this.getReceived(liveResource),
+      tournament: this.getReceived(tournamentResource),
+    };
+  }
+
   /** The matches in progress on the server or on the screen. They differ during a delay. */
   getLiveMatches(): Match[] {
-    return [
-      ...(this.getReceived(liveResource)?.matches ?? []),
-      ...(this.getDisplayed(liveResource)?.value.matches ?? []),
-    ];
+    const receivedMatches = this.getReceived(liveResource)?.matches ?? [];
+    const displayed = this.getDisplayed(liveResource);
+    const isRecent = displayed && Date.now() - displayed.receivedAtMs < MAX_LIVE_DOCUMENT_AGE_MS;
+    return isRecent ? [...receivedMatches, ...displayed.value.matches] : receivedMatches;
   }
 
   /** Loads the cached response from storage, once. */

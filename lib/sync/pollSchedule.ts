@@ -1,9 +1,10 @@
+import { HOUR_MS, MINUTE_MS } from '@/constants/durations';
 import type { Match } from '@/lib/api/types';
 
 const LIVE_POLL_INTERVAL_MS = 15_000;
-const IDLE_POLL_INTERVAL_MS = 600_000;
+const IDLE_POLL_INTERVAL_MS = 10 * MINUTE_MS;
 /** How long a match that is still scheduled after its kick-off time keeps the fast interval. */
-const LATE_KICKOFF_WINDOW_MS = 3 * 3_600_000;
+const LATE_KICKOFF_WINDOW_MS = 3 * HOUR_MS;
 
 interface PollConditions {
   hasLiveMatch: boolean;

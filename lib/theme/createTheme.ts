@@ -4,6 +4,7 @@ import type { Team } from '@/lib/api/types';
 import {
   areColorsSimilar,
   ensureContrast,
+  getContrast,
   getReadableTextColor,
   mixColors,
   SHAPE_CONTRAST,
@@ -40,6 +41,8 @@ const BRAND_COLORS: TeamColors = { primaryColor: BRAND_AMBER, secondaryColor: WH
 const TINT_RATIO = 0.14;
 const SCOREBOARD_RATIO = 0.55;
 const MIN_THUMB_CONTRAST = 2;
+/** A colour with less contrast than this on white is a yellow. */
+const MIN_INK_CONTRAST = 2;
 
 function createReadableFill(color: string): { fill: string; text: string } {
   const text = getReadableTextColor(color);
@@ -53,11 +56,20 @@ function selectControlColor(team: TeamColors, scheme: ColorScheme): string {
   return isHiddenOnDark ? WHITE : team.secondaryColor;
 }
 
+/** Darkened for the light theme, yellow turns olive, so its text and lines take the second colour. */
+function selectInkColor(team: TeamColors, scheme: ColorScheme): string {
+  const controlColor = selectControlColor(team, scheme);
+  const isTooPale = scheme === 'light' && getContrast(controlColor, WHITE) < MIN_INK_CONTRAST;
+  const hasDarkSecondary = getContrast(team.secondaryColor, WHITE) >= SHAPE_CONTRAST;
+  return isTooPale && hasDarkSecondary ? team.secondaryColor : controlColor;
+}
+
 export function createTheme(scheme: ColorScheme, team: TeamColors = BRAND_COLORS): Theme {
   const palette = basePalettes[scheme];
   const controlColor = selectControlColor(team, scheme);
+  const inkColor = selectInkColor(team, scheme);
   const teamLine = ensureContrast(
-    controlColor,
+    inkColor,
     [palette.surface, palette.screenBackground],
     SHAPE_CONTRAST,
   );
@@ -82,7 +94,7 @@ export function createTheme(scheme: ColorScheme, team: TeamColors = BRAND_COLORS
       textOnTeam: hero.text,
       teamControl: control.fill,
       textOnControl: control.text,
-      teamAccent: ensureContrast(controlColor, textBackgrounds, TEXT_CONTRAST),
+      teamAccent: ensureContrast(inkColor, textBackgrounds, TEXT_CONTRAST),
       teamLine,
       teamTint,
       switchTrackOn: ensureContrast(teamLine, [WHITE], MIN_THUMB_CONTRAST),

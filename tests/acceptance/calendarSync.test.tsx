@@ -1,9 +1,8 @@
 import { pressButton, renderApp } from '@/tests/support/renderApp';
-
-const BRAZIL_ID = 9;
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 it('check 9: the calendar holds one event per fixture after two syncs', async () => {
-  const { gateways } = await renderApp({ teamId: BRAZIL_ID });
+  const { gateways } = await renderApp({ teamId: TEAM_IDS.brazil });
   await gateways.calendar.requestPermission();
   await pressButton('Settings');
 

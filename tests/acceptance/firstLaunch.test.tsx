@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
 import { pressButton, renderApp } from '@/tests/support/renderApp';
-
-const BRAZIL_ID = 9;
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 function listAncestorFills(text: string) {
   const fills = [];
@@ -15,7 +14,7 @@ function listAncestorFills(text: string) {
 
 it("check 1: after the first pick, Home shows the team's colours and next fixture", async () => {
   const backend = createBackendStub();
-  const brazil = backend.data.tournament.teams.find(({ id }) => id === BRAZIL_ID);
+  const brazil = backend.data.tournament.teams.find(({ id }) => id === TEAM_IDS.brazil);
   await renderApp({ backend });
 
   await pressButton(/^Brazil/);

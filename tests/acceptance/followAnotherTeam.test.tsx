@@ -4,17 +4,15 @@ import { Screen } from '@/components/ui/Screen';
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
 import { createNewsItem, listHeadlines } from '@/tests/support/news';
 import { pressButton, pressTab, renderApp } from '@/tests/support/renderApp';
-
-const BRAZIL_ID = 9;
-const ARGENTINA_ID = 37;
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 async function followArgentinaFromBanner() {
   const backend = createBackendStub({ checkpoint: 'team-eliminated' });
   backend.data.newsItems = [
-    createNewsItem('Brazil go home', { teamTags: [BRAZIL_ID] }),
-    createNewsItem('Argentina march on', { teamTags: [ARGENTINA_ID] }),
+    createNewsItem('Brazil go home', { teamTags: [TEAM_IDS.brazil] }),
+    createNewsItem('Argentina march on', { teamTags: [TEAM_IDS.argentina] }),
   ];
-  await renderApp({ teamId: BRAZIL_ID, backend });
+  await renderApp({ teamId: TEAM_IDS.brazil, backend });
   await pressButton('Knocked out — follow another team');
   await pressButton('Argentina');
   return backend;
@@ -24,7 +22,7 @@ describe('check 10: following another team from the knocked-out banner', () => {
   it('changes the colours', async () => {
     const backend = await followArgentinaFromBanner();
 
-    const argentina = backend.data.tournament.teams.find(({ id }) => id === ARGENTINA_ID);
+    const argentina = backend.data.tournament.teams.find(({ id }) => id === TEAM_IDS.argentina);
     expect(screen.UNSAFE_getByType(Screen).props.heroColor).toBe(
       argentina.primaryColor.toLowerCase(),
     );

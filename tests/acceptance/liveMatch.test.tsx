@@ -2,13 +2,12 @@ import { screen, within } from '@testing-library/react-native';
 
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/renderApp';
-
-const BRAZIL_ID = 9;
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 it("check 2: the Match centre and the live bar read 90+4'", async () => {
   const backend = createBackendStub();
   backend.updateMatch(69, { status: 'LIVE_2H', elapsed: 90, extra: 4 });
-  await renderApp({ teamId: BRAZIL_ID, backend });
+  await renderApp({ teamId: TEAM_IDS.brazil, backend });
 
   await pressButton(/^Live bar: Algeria/);
 
@@ -20,7 +19,7 @@ it('check 3: the live bar appears one poll after kick-off, without a restart', a
   const backend = createBackendStub({ checkpoint: 'before-opening' });
   const kickoffUtc = new Date(backend.recordedAt.getTime() + 60_000).toISOString();
   backend.updateMatch(1, { kickoffUtc });
-  await renderApp({ teamId: BRAZIL_ID, backend });
+  await renderApp({ teamId: TEAM_IDS.brazil, backend });
   await advanceTime(61_000);
   expect(screen.queryByTestId('live-bar')).toBeNull();
 

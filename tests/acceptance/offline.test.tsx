@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, within } from '@testing-library/react-native';
 
+import { DAY_MS } from '@/constants/durations';
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
 import { advanceTime, pressButton, pressTab, renderApp } from '@/tests/support/renderApp';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
-const BRAZIL_ID = 9;
 // The recording's time, 02:26 UTC, in the tests' time zone.
 const LAST_UPDATED = /^Last updated 03:26/;
 
@@ -15,7 +16,7 @@ function expectOfflineLiveBar() {
 it.each(['Home', 'Matches', 'Wall Chart', 'Squad', 'News'])(
   'check 12: %s opens from the cache with "Last updated"',
   async (tabName) => {
-    const { backend, restartApp } = await renderApp({ teamId: BRAZIL_ID });
+    const { backend, restartApp } = await renderApp({ teamId: TEAM_IDS.brazil });
     backend.setFault('offline');
 
     await restartApp();
@@ -26,10 +27,10 @@ it.each(['Home', 'Matches', 'Wall Chart', 'Squad', 'News'])(
 );
 
 it('opens a cached Match centre a month later', async () => {
-  const { backend, restartApp } = await renderApp({ teamId: BRAZIL_ID });
+  const { backend, restartApp } = await renderApp({ teamId: TEAM_IDS.brazil });
   await pressButton(/^Live bar/);
   backend.setFault('offline');
-  jest.setSystemTime(Date.now() + 30 * 86_400_000);
+  jest.setSystemTime(Date.now() + 30 * DAY_MS);
 
   await restartApp();
   await pressButton(/^Offline: /);
@@ -39,7 +40,7 @@ it('opens a cached Match centre a month later', async () => {
 });
 
 it('shows the cache without waiting for a slow server', async () => {
-  const { backend, restartApp } = await renderApp({ teamId: BRAZIL_ID });
+  const { backend, restartApp } = await renderApp({ teamId: TEAM_IDS.brazil });
   backend.setFault('slow');
   await restartApp();
   expect(screen.getByRole('button', { name: /^Live bar: Algeria 0/ })).toBeOnTheScreen();
@@ -48,7 +49,7 @@ it('shows the cache without waiting for a slow server', async () => {
 it.each(['offline', 'error', 'invalidJson', 'slow'])(
   'says Offline on the fault %s',
   async (fault) => {
-    const { backend } = await renderApp({ teamId: BRAZIL_ID });
+    const { backend } = await renderApp({ teamId: TEAM_IDS.brazil });
     backend.setFault(fault);
     await advanceTime(25_000);
     expectOfflineLiveBar();
@@ -56,20 +57,20 @@ it.each(['offline', 'error', 'invalidJson', 'slow'])(
 );
 
 it('says Offline for a response that does not match the schema', async () => {
-  const { backend } = await renderApp({ teamId: BRAZIL_ID });
+  const { backend } = await renderApp({ teamId: TEAM_IDS.brazil });
   backend.overrideResponse('/live', { body: { version: 'new', matches: null } });
   await advanceTime(15_000);
   expectOfflineLiveBar();
 });
 
 it('says Offline as soon as the phone loses its network', async () => {
-  const { gateways } = await renderApp({ teamId: BRAZIL_ID });
+  const { gateways } = await renderApp({ teamId: TEAM_IDS.brazil });
   act(() => gateways.network.emitConnectivity(false));
   expectOfflineLiveBar();
 });
 
 it('recovers at the next poll', async () => {
-  const { backend, restartApp } = await renderApp({ teamId: BRAZIL_ID });
+  const { backend, restartApp } = await renderApp({ teamId: TEAM_IDS.brazil });
   backend.setFault('error');
   await restartApp();
 
@@ -79,16 +80,49 @@ it('recovers at the next poll', async () => {
   expect(screen.queryByText('Offline')).toBeNull();
 });
 
+it('recovers at once when the network returns', async () => {
+  const { backend, gateways, restartApp } = await renderApp({ teamId: TEAM_IDS.brazil });
+  backend.setFault('offline');
+  await restartApp();
+
+  backend.setFault(null);
+  act(() => gateways.network.emitConnectivity(true));
+  await advanceTime();
+
+  expect(screen.queryByText('Offline')).toBeNull();
+});
+
+it('recovers when a poll succeeds although the phone reported no network', async () => {
+  const { gateways } = await renderApp({ teamId: TEAM_IDS.brazil });
+  act(() => gateways.network.emitConnectivity(false));
+
+  await advanceTime(15_000);
+
+  expect(screen.queryByText('Offline')).toBeNull();
+});
+
+it('retries a failed snapshot after 15 s when nothing is live', async () => {
+  const backend = createBackendStub({ checkpoint: 'after-final' });
+  const { restartApp } = await renderApp({ teamId: TEAM_IDS.brazil, backend });
+  backend.overrideResponse('/tournament', { status: 503, body: {} });
+  await restartApp();
+
+  backend.overrideResponse('/tournament', null);
+  await advanceTime(15_000);
+
+  expect(screen.queryByText('Offline')).toBeNull();
+});
+
 it('says "Last updated" when the server has lost its source', async () => {
   const backend = createBackendStub();
   backend.sourceStaleSince = '2026-06-28T02:10:00Z';
-  await renderApp({ teamId: BRAZIL_ID, backend });
+  await renderApp({ teamId: TEAM_IDS.brazil, backend });
   expect(screen.getByText('Last updated 03:10')).toBeOnTheScreen();
 });
 
 it('keeps the nation when the cache is corrupt', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => undefined);
-  const { restartApp } = await renderApp({ teamId: BRAZIL_ID });
+  const { restartApp } = await renderApp({ teamId: TEAM_IDS.brazil });
   await AsyncStorage.setItem('pennant-cache.tournament', '{"version":1,"value":{"value":[');
 
   await restartApp();

@@ -1,16 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, renderApp } from '@/tests/support/renderApp';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 import { uninstallApp } from '@/tests/support/uninstallApp';
-
-const BRAZIL_ID = 9;
 
 function queryAd() {
   return screen.queryByRole('link', { name: /^Advertisement/ });
 }
 
 it('check 11: ads are gone after the purchase and a restart', async () => {
-  await renderApp({ teamId: BRAZIL_ID });
+  await renderApp({ teamId: TEAM_IDS.brazil });
   expect(queryAd()).toBeOnTheScreen();
 
   await pressButton('Remove ads');
@@ -23,10 +22,10 @@ it('check 11: ads are gone after the purchase and a restart', async () => {
 });
 
 it('check 11: Restore removes the ads on a new install', async () => {
-  await renderApp({ teamId: BRAZIL_ID });
+  await renderApp({ teamId: TEAM_IDS.brazil });
   await pressButton('Remove ads');
   await uninstallApp();
-  await renderApp({ teamId: BRAZIL_ID });
+  await renderApp({ teamId: TEAM_IDS.brazil });
   expect(queryAd()).toBeOnTheScreen();
 
   await pressButton('Settings');

@@ -3,13 +3,12 @@ import { screen, within } from '@testing-library/react-native';
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
 import { createTheme } from '@/lib/theme/createTheme';
 import { pressTab, renderApp } from '@/tests/support/renderApp';
-
-const BRAZIL_ID = 9;
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 async function openWallChart() {
   const backend = createBackendStub({ checkpoint: 'after-final' });
   backend.data.tournament.standings.reverse();
-  await renderApp({ teamId: BRAZIL_ID, backend, settings: { theme: 'DARK' } });
+  await renderApp({ teamId: TEAM_IDS.brazil, backend, settings: { theme: 'DARK' } });
   await pressTab('Wall Chart');
   return backend.data.tournament;
 }
@@ -32,7 +31,7 @@ it('check 6: the followed team is highlighted', async () => {
 
   const { teamTint } = createTheme(
     'dark',
-    teams.find(({ id }) => id === BRAZIL_ID),
+    teams.find(({ id }) => id === TEAM_IDS.brazil),
   ).colors;
   const table = within(screen.getByTestId('group-C'));
   expect(table.getByLabelText(/^1st, Brazil/)).toHaveStyle({ backgroundColor: teamTint });

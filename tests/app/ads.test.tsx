@@ -3,12 +3,17 @@ import { StyleSheet } from 'react-native';
 
 import { FakeAdsGateway } from '@/dev/fakes/FakeAdsGateway';
 import { FakeTrackingGateway } from '@/dev/fakes/FakeTrackingGateway';
-import { advanceTime, press, pressButton, renderApp, setAppState } from '@/tests/support/renderApp';
-
-const BRAZIL_ID = 9;
+import {
+  advanceTime,
+  leaveAndReturn,
+  press,
+  pressButton,
+  renderApp,
+} from '@/tests/support/renderApp';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 function startApp(options = {}) {
-  return renderApp({ teamId: BRAZIL_ID, ...options });
+  return renderApp({ teamId: TEAM_IDS.brazil, ...options });
 }
 
 /** Home stays mounted, though hidden, under Settings. */
@@ -23,11 +28,6 @@ function getTrackingSwitch() {
 async function restorePurchase() {
   await pressButton('Settings');
   await pressButton('Restore purchase');
-}
-
-async function returnToApp() {
-  await setAppState('background');
-  await setAppState('active');
 }
 
 describe('banner', () => {
@@ -103,7 +103,7 @@ describe('purchase', () => {
     const { gateways } = await startApp();
 
     await gateways.billing.completePurchase();
-    await returnToApp();
+    await leaveAndReturn();
 
     expect(queryAdStrip()).toBeNull();
   });

@@ -2,10 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
 import { FakeCalendarGateway } from '@/dev/fakes/FakeCalendarGateway';
-import { advanceTime, pressButton, renderApp, setAppState } from '@/tests/support/renderApp';
+import { advanceTime, leaveAndReturn, pressButton, renderApp } from '@/tests/support/renderApp';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 import { uninstallApp } from '@/tests/support/uninstallApp';
 
-const BRAZIL_ID = 9;
 const BRAZIL_TITLES = ['Brazil v Morocco', 'Brazil v Haiti', 'Scotland v Brazil'];
 const SPAIN_TITLES = ['Spain v Cape Verde', 'Spain v Saudi Arabia', 'Uruguay v Spain'];
 const OWN_EVENT = {
@@ -24,7 +24,7 @@ beforeEach(() => {
 
 function startApp() {
   const backend = createBackendStub({ checkpoint: 'before-opening' });
-  return renderApp({ teamId: BRAZIL_ID, backend, gateways: { calendar } });
+  return renderApp({ teamId: TEAM_IDS.brazil, backend, gateways: { calendar } });
 }
 
 async function startSyncedApp() {
@@ -39,11 +39,6 @@ async function listTitles() {
 
 async function deleteFirstEvent() {
   await calendar.deleteEvent((await calendar.getAllEvents())[0]);
-}
-
-async function returnToApp() {
-  await setAppState('background');
-  await setAppState('active');
 }
 
 async function followSpain() {
@@ -93,7 +88,7 @@ describe('explicit sync', () => {
   it('restores an event that the fan deleted', async () => {
     await startSyncedApp();
     await deleteFirstEvent();
-    await returnToApp();
+    await leaveAndReturn();
 
     await pressButton('In your calendar');
 
@@ -133,7 +128,7 @@ describe('automatic sync', () => {
   it('adds a knockout fixture once its pairing is known', async () => {
     const { backend, emitLive } = await startSyncedApp();
 
-    backend.updateMatch(76, { homeTeamId: BRAZIL_ID, awayTeamId: 22 });
+    backend.updateMatch(76, { homeTeamId: TEAM_IDS.brazil, awayTeamId: 22 });
     await emitLive();
 
     expect(await listTitles()).toEqual([...BRAZIL_TITLES, 'Brazil v Japan']);
@@ -167,7 +162,7 @@ describe('automatic sync', () => {
     await pressButton('Settings');
 
     calendar.allowsPermission = false;
-    await returnToApp();
+    await leaveAndReturn();
 
     expect(screen.getByText('Paused: calendar access is off')).toBeOnTheScreen();
   });
@@ -228,7 +223,7 @@ describe('stopping', () => {
     const { backend, emitLive } = await startSyncedApp();
     await stopSyncing();
 
-    backend.updateMatch(76, { homeTeamId: BRAZIL_ID, awayTeamId: 22 });
+    backend.updateMatch(76, { homeTeamId: TEAM_IDS.brazil, awayTeamId: 22 });
     await emitLive();
 
     expect(await listTitles()).toEqual([]);

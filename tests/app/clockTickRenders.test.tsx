@@ -1,5 +1,6 @@
 import { useMatchSummary } from '@/hooks/useMatchSummary';
 import { pressTab, renderApp } from '@/tests/support/renderApp';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 // Every match row and the live bar call this hook once per render.
 jest.mock('@/hooks/useMatchSummary', () => ({
@@ -7,7 +8,7 @@ jest.mock('@/hooks/useMatchSummary', () => ({
 }));
 
 it("renders only that match's row and the live bar on a clock tick", async () => {
-  const { backend, emitLive } = await renderApp({ teamId: 9 });
+  const { backend, emitLive } = await renderApp({ teamId: TEAM_IDS.brazil });
   await pressTab('Matches');
   jest.mocked(useMatchSummary).mockClear();
   backend.updateMatch(69, { elapsed: 28 });

@@ -1,15 +1,20 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
-import { advanceTime, pressButton, renderApp, setAppState } from '@/tests/support/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  pressTab,
+  renderApp,
+  setAppState,
+} from '@/tests/support/renderApp';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(),
 }));
-
-const BRAZIL_ID = 9;
 
 function countRequests(backend, path: string) {
   return backend.requests.filter((request) => request.path === path).length;
@@ -21,20 +26,20 @@ function queryGoalFlash() {
 
 describe('polling', () => {
   it('runs every 15 s while a match is live', async () => {
-    const { backend } = await renderApp({ teamId: BRAZIL_ID });
+    const { backend } = await renderApp({ teamId: TEAM_IDS.brazil });
     await advanceTime(46_000);
     expect(countRequests(backend, '/live')).toBe(4);
   });
 
   it('does not refetch the snapshot for a clock tick', async () => {
-    const { backend } = await renderApp({ teamId: BRAZIL_ID });
+    const { backend } = await renderApp({ teamId: TEAM_IDS.brazil });
     backend.updateMatch(69, { elapsed: 30 });
     await advanceTime(20_000);
     expect(countRequests(backend, '/tournament')).toBe(1);
   });
 
   it('stops, with the socket, in the background', async () => {
-    const { backend, gateways } = await renderApp({ teamId: BRAZIL_ID });
+    const { backend, gateways } = await renderApp({ teamId: TEAM_IDS.brazil });
     await setAppState('background');
     const requestCount = backend.requests.length;
 
@@ -45,7 +50,7 @@ describe('polling', () => {
   });
 
   it('runs at once on return to the foreground', async () => {
-    const { backend } = await renderApp({ teamId: BRAZIL_ID });
+    const { backend } = await renderApp({ teamId: TEAM_IDS.brazil });
     await setAppState('background');
     backend.appendGoal({ matchId: 69 });
 
@@ -54,8 +59,27 @@ describe('polling', () => {
     expect(screen.getByRole('button', { name: /^Live bar: Algeria 1/ })).toBeOnTheScreen();
   });
 
-  it('asks again for a snapshot that a proxy served stale', async () => {
-    const { backend, emitLive } = await renderApp({ teamId: BRAZIL_ID });
+  it('does not run when Android repeats that the phone is connected', async () => {
+    const { backend, gateways } = await renderApp({ teamId: TEAM_IDS.brazil });
+
+    act(() => gateways.network.emitConnectivity(true));
+    await advanceTime();
+
+    expect(countRequests(backend, '/live')).toBe(1);
+  });
+
+  it('does not repeat a squad request while the live document fails', async () => {
+    const backend = createBackendStub();
+    backend.overrideResponse('/live', { status: 503, body: {} });
+    await renderApp({ teamId: TEAM_IDS.brazil, backend });
+
+    await advanceTime(10_000);
+
+    expect(countRequests(backend, `/teams/${TEAM_IDS.brazil}/squad`)).toBe(1);
+  });
+
+  it('requests a snapshot again when a proxy served it stale', async () => {
+    const { backend, emitLive } = await renderApp({ teamId: TEAM_IDS.brazil });
     backend.overrideResponse('/tournament', { body: structuredClone(backend.data.tournament) });
     backend.appendGoal({ matchId: 69 });
     await emitLive();
@@ -68,7 +92,7 @@ describe('polling', () => {
 });
 
 it('adds a goal from the socket to the open timeline', async () => {
-  const { backend, emitLive } = await renderApp({ teamId: BRAZIL_ID });
+  const { backend, emitLive } = await renderApp({ teamId: TEAM_IDS.brazil });
   await pressButton(/^Live bar: Algeria/);
   backend.appendGoal({ matchId: 69, playerName: 'Riyad Mahrez' });
 
@@ -77,23 +101,46 @@ it('adds a goal from the socket to the open timeline', async () => {
   expect(screen.getByText('Riyad Mahrez')).toBeOnTheScreen();
 });
 
+it("keeps a finished match's last clock until the snapshot has its result", async () => {
+  const { backend, emitLive } = await renderApp({ teamId: TEAM_IDS.brazil });
+  await pressTab('Matches');
+  backend.updateMatch(69, { elapsed: 90, extra: 4 });
+  await emitLive();
+  backend.overrideResponse('/tournament', { status: 503, body: {} });
+  backend.updateMatch(69, { status: 'FT' });
+
+  await emitLive();
+
+  expect(screen.getByText("90+4'")).toBeOnTheScreen();
+});
+
 describe('the live bar', () => {
   beforeEach(() => jest.mocked(notificationAsync).mockClear());
 
   it('moves to the next match after 5 s', async () => {
-    await renderApp({ teamId: BRAZIL_ID });
+    await renderApp({ teamId: TEAM_IDS.brazil });
     await advanceTime(5_000);
     expect(screen.getByRole('button', { name: /^Live bar: Jordan/ })).toBeOnTheScreen();
   });
 
   it('is absent when nothing is live', async () => {
     const backend = createBackendStub({ checkpoint: 'after-final' });
-    await renderApp({ teamId: BRAZIL_ID, backend });
+    await renderApp({ teamId: TEAM_IDS.brazil, backend });
     expect(screen.queryByTestId('live-bar')).toBeNull();
   });
 
+  it('follows the snapshot when the cached live document is older', async () => {
+    const { backend, restartApp } = await renderApp({ teamId: TEAM_IDS.brazil });
+    backend.updateMatch(69, { status: 'FT' });
+    backend.overrideResponse('/live', { status: 503, body: {} });
+
+    await restartApp();
+
+    expect(screen.getByRole('button', { name: /^Offline: Jordan/ })).toBeOnTheScreen();
+  });
+
   it('jumps to the match with a goal and celebrates it', async () => {
-    const { backend, emitLive } = await renderApp({ teamId: BRAZIL_ID });
+    const { backend, emitLive } = await renderApp({ teamId: TEAM_IDS.brazil });
     backend.appendGoal({ matchId: 70 });
 
     await emitLive();
@@ -103,7 +150,7 @@ describe('the live bar', () => {
   });
 
   it('gives one haptic when a stack screen is open over the tabs', async () => {
-    const { backend, emitLive } = await renderApp({ teamId: BRAZIL_ID });
+    const { backend, emitLive } = await renderApp({ teamId: TEAM_IDS.brazil });
     await pressButton(/^Live bar/);
     backend.appendGoal({ matchId: 70 });
 
@@ -113,14 +160,14 @@ describe('the live bar', () => {
   });
 
   it('does not celebrate a reversal', async () => {
-    const { backend, emitLive } = await renderApp({ teamId: BRAZIL_ID });
+    const { backend, emitLive } = await renderApp({ teamId: TEAM_IDS.brazil });
     backend.appendDisallowedGoal(70);
     await emitLive();
     expect(queryGoalFlash()).toBeNull();
   });
 
   it('does not celebrate a goal scored while the app was closed', async () => {
-    const { backend, restartApp } = await renderApp({ teamId: BRAZIL_ID });
+    const { backend, restartApp } = await renderApp({ teamId: TEAM_IDS.brazil });
     backend.appendGoal({ matchId: 69 });
     await restartApp();
     expect(queryGoalFlash()).toBeNull();

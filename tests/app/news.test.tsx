@@ -5,10 +5,10 @@ import { RefreshControl } from 'react-native';
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
 import { createNewsItem, listHeadlines } from '@/tests/support/news';
 import { advanceTime, press, pressButton, pressTab, renderApp } from '@/tests/support/renderApp';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
-const BRAZIL_ID = 9;
 const UNAVAILABLE_TEXT = 'News unavailable, pull to retry';
-const brazilStory = createNewsItem('Brazil win', { teamTags: [12, BRAZIL_ID] });
+const brazilStory = createNewsItem('Brazil win', { teamTags: [12, TEAM_IDS.brazil] });
 const tournamentStory = createNewsItem('Ticket prices fall');
 
 function createBackend(items = [tournamentStory, brazilStory]) {
@@ -18,7 +18,7 @@ function createBackend(items = [tournamentStory, brazilStory]) {
 }
 
 async function openNews(backend = createBackend()) {
-  const app = await renderApp({ teamId: BRAZIL_ID, backend });
+  const app = await renderApp({ teamId: TEAM_IDS.brazil, backend });
   await pressTab('News');
   return app;
 }
@@ -38,7 +38,9 @@ describe('News tab', () => {
   });
 
   it("shows five of the nation's stories until the fan asks for more", async () => {
-    const items = [...'ABCDEFG'].map((title) => createNewsItem(title, { teamTags: [BRAZIL_ID] }));
+    const items = [...'ABCDEFG'].map((title) =>
+      createNewsItem(title, { teamTags: [TEAM_IDS.brazil] }),
+    );
     await openNews(createBackend(items));
     expect(listHeadlines()).toEqual([...'ABCDE']);
 
@@ -150,13 +152,13 @@ describe("Home's top stories", () => {
   it("are the first three, with the nation's first", async () => {
     const items = ['First', 'Second', 'Third'].map((title) => createNewsItem(title));
 
-    await renderApp({ teamId: BRAZIL_ID, backend: createBackend([...items, brazilStory]) });
+    await renderApp({ teamId: TEAM_IDS.brazil, backend: createBackend([...items, brazilStory]) });
 
     expect(listHeadlines()).toEqual(['Brazil win', 'First', 'Second']);
   });
 
   it('lead to the News tab', async () => {
-    await renderApp({ teamId: BRAZIL_ID, backend: createBackend() });
+    await renderApp({ teamId: TEAM_IDS.brazil, backend: createBackend() });
 
     await pressButton('All news');
 
@@ -166,7 +168,7 @@ describe("Home's top stories", () => {
   it('show the failure of all feeds', async () => {
     const backend = Object.assign(createBackend([]), { allFeedsFailed: true });
 
-    await renderApp({ teamId: BRAZIL_ID, backend });
+    await renderApp({ teamId: TEAM_IDS.brazil, backend });
 
     expect(screen.getByText(UNAVAILABLE_TEXT)).toBeOnTheScreen();
   });

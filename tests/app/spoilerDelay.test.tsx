@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { createBackendStub } from '@/dev/backendStub/BackendStub';
 import { advanceTime, pressButton, pressTab, renderApp } from '@/tests/support/renderApp';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
-const BRAZIL_ID = 9;
 const settings = { spoilerDelaySeconds: 30 };
 
 async function renderAppInSyncWithStream() {
-  const app = await renderApp({ teamId: BRAZIL_ID, settings });
+  const app = await renderApp({ teamId: TEAM_IDS.brazil, settings });
   await advanceTime(30_000);
   return app;
 }
@@ -21,7 +22,7 @@ function queryScore() {
 }
 
 it('shows the fixture without a score until the first delay has passed', async () => {
-  await renderApp({ teamId: BRAZIL_ID, settings });
+  await renderApp({ teamId: TEAM_IDS.brazil, settings });
   await pressTab('Matches');
   expect(screen.getByRole('button', { name: /^Jordan versus Argentina/ })).toBeOnTheScreen();
 });
@@ -72,4 +73,19 @@ it('reveals the latest with one tap', async () => {
   await pressButton(/^Spoiler delay of 30 s/);
 
   expect(queryScore()).not.toEqual([]);
+});
+
+it('holds back a headline that was published after kick-off', async () => {
+  const backend = createBackendStub();
+  Object.assign(backend.data.newsItems[0]!, {
+    title: 'Mahrez strikes first',
+    publishedAt: backend.recordedAt.toISOString(),
+    teamTags: [TEAM_IDS.brazil],
+  });
+
+  await renderApp({ teamId: TEAM_IDS.brazil, settings, backend });
+  expect(screen.queryByText('Mahrez strikes first')).toBeNull();
+
+  await advanceTime(30_000);
+  expect(screen.getByText('Mahrez strikes first')).toBeOnTheScreen();
 });

@@ -1,11 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import { FakePushGateway } from '@/dev/fakes/FakePushGateway';
 import type { PushMessage } from '@/lib/alerts/pushMessage';
 
-import { advanceTime, press, renderApp } from './renderApp';
-
-export const ALGERIA_ID = 38;
+import { advanceTime, renderApp } from './renderApp';
+import { TEAM_IDS } from './teamIds';
 
 export const GOAL_MESSAGE: PushMessage = {
   title: 'Goal! Algeria 1–0 Austria',
@@ -24,7 +23,7 @@ export function renderAppWithAlerts(options: Parameters<typeof renderApp>[0] = {
   const push = options.gateways?.push ?? new FakePushGateway();
   push.isPermissionGranted = true;
   return renderApp({
-    teamId: ALGERIA_ID,
+    teamId: TEAM_IDS.algeria,
     settings: { notifyGoals: true },
     ...options,
     gateways: { push },
@@ -34,8 +33,4 @@ export function renderAppWithAlerts(options: Parameters<typeof renderApp>[0] = {
 export async function emitMessages(push: FakePushGateway, ...messages: PushMessage[]) {
   act(() => messages.forEach((message) => push.emitMessage(message)));
   await advanceTime();
-}
-
-export async function pressSwitch(name: string) {
-  await press(screen.getByRole('switch', { name }));
 }

@@ -2,19 +2,7 @@ import { createBackendStub } from '@/dev/backendStub/BackendStub';
 import { loadRecording } from '@/dev/backendStub/loadRecording';
 import type { Checkpoint } from '@/dev/stack/checkpoints';
 
-export const TEAM_IDS = {
-  bosnia: 6,
-  brazil: 9,
-  scotland: 12,
-  germany: 17,
-  iran: 27,
-  spain: 29,
-  argentina: 37,
-  algeria: 38,
-  austria: 39,
-  jordan: 40,
-  england: 45,
-};
+import { TEAM_IDS } from './teamIds';
 
 export function loadTeamState(checkpoint: Checkpoint, teamId: number) {
   const { tournament, journeys } = loadRecording(checkpoint);

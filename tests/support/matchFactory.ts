@@ -3,7 +3,7 @@ import type { Match, MatchEvent } from '@/lib/api/types';
 export const HOME_TEAM_ID = 9;
 export const AWAY_TEAM_ID = 22;
 
-export function buildMatch(overrides: Partial<Match> = {}): Match {
+export function createMatch(overrides: Partial<Match> = {}): Match {
   return {
     id: 76,
     stage: 'R32',
@@ -32,7 +32,7 @@ export function buildMatch(overrides: Partial<Match> = {}): Match {
   };
 }
 
-export function buildEvent(overrides: Partial<MatchEvent> = {}): MatchEvent {
+export function createEvent(overrides: Partial<MatchEvent> = {}): MatchEvent {
   return {
     id: `event-${overrides.minute ?? 10}`,
     matchId: 76,

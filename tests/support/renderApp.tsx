@@ -5,6 +5,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { App } from '@/app/App';
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
 import { FakeAdsGateway } from '@/dev/fakes/FakeAdsGateway';
+import { FakeAppearanceGateway } from '@/dev/fakes/FakeAppearanceGateway';
 import { FakeBillingGateway } from '@/dev/fakes/FakeBillingGateway';
 import { FakeBrowserGateway } from '@/dev/fakes/FakeBrowserGateway';
 import { FakeCalendarGateway } from '@/dev/fakes/FakeCalendarGateway';
@@ -34,6 +35,7 @@ interface RenderOptions {
 function createFakeGateways(backend: Backend) {
   return {
     ads: new FakeAdsGateway(),
+    appearance: new FakeAppearanceGateway(),
     billing: new FakeBillingGateway(),
     browser: new FakeBrowserGateway(),
     calendar: new FakeCalendarGateway(),
@@ -67,6 +69,10 @@ export async function pressButton(name: string | RegExp) {
   await press(screen.getByRole('button', { name }));
 }
 
+export async function pressSwitch(name: string) {
+  await press(screen.getByRole('switch', { name }));
+}
+
 export async function pressTab(name: string) {
   await press(screen.getByRole('tab', { name }));
 }
@@ -75,6 +81,11 @@ export async function setAppState(state: AppStateStatus) {
   AppState.currentState = state;
   act(() => appStateListeners.forEach((listener) => listener(state)));
   await advanceTime();
+}
+
+export async function leaveAndReturn() {
+  await setAppState('background');
+  await setAppState('active');
 }
 
 function captureAppStateListeners() {

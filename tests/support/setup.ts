@@ -11,7 +11,7 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => ({
-  useCalendars: () => [{ timeZone: 'Europe/London', uses24hourClock: true }],
+  useCalendars: () => [{ uses24hourClock: true }],
 }));
 
 beforeEach(async () => {

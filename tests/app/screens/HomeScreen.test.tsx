@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
-import { createBackendAfterSemiFinals, loadTeamState, TEAM_IDS } from '@/tests/support/journeys';
+import { createBackendAfterSemiFinals, loadTeamState } from '@/tests/support/journeys';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/renderApp';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 const BANNER = 'Knocked out — follow another team';
 
@@ -26,7 +27,10 @@ describe('the hero', () => {
   });
 
   it('counts down to the kick-off', async () => {
-    await renderApp({ teamId: 1, backend: createBackendStub({ checkpoint: 'before-opening' }) });
+    await renderApp({
+      teamId: TEAM_IDS.mexico,
+      backend: createBackendStub({ checkpoint: 'before-opening' }),
+    });
 
     await advanceTime(90_000);
 
@@ -39,7 +43,7 @@ describe('the hero', () => {
     backend.appendGoal({ matchId: 70, teamId: TEAM_IDS.argentina });
     await emitLive();
 
-    expect(screen.getByText('2 – 0 v Jordan')).toBeOnTheScreen();
+    expect(screen.getByText('ARG 2 – 0 JOR')).toBeOnTheScreen();
   });
 
   it('counts the kicks of a shoot-out when it says who leads', async () => {
@@ -48,7 +52,7 @@ describe('the hero', () => {
 
     await renderApp({ teamId: TEAM_IDS.germany, backend });
 
-    expect(screen.getByText('Behind · Boston')).toBeOnTheScreen();
+    expect(screen.getByText('Trailing Paraguay · Boston')).toBeOnTheScreen();
   });
 
   it('keeps a postponed match as the next fixture', async () => {

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
-import { createBackendAfterSemiFinals, TEAM_IDS } from '@/tests/support/journeys';
+import { createBackendAfterSemiFinals } from '@/tests/support/journeys';
 import { advanceTime, pressButton, pressTab, renderApp } from '@/tests/support/renderApp';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 const BANNER = 'Knocked out — follow another team';
 

@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
 import { press, pressTab, renderApp } from '@/tests/support/renderApp';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
-const BRAZIL_ID = 9;
 const MATCH_ROW_NAME = /^(?!Live bar).*(\d, .* \d, | versus )/;
 
 async function openMatches(checkpoint, filterName?: string | RegExp) {
-  await renderApp({ teamId: BRAZIL_ID, backend: createBackendStub({ checkpoint }) });
+  await renderApp({ teamId: TEAM_IDS.brazil, backend: createBackendStub({ checkpoint }) });
   await pressTab('Matches');
   if (filterName) await press(screen.getByRole('radio', { name: filterName }));
 }

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
 import { pressButton, renderApp } from '@/tests/support/renderApp';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 it('offers the 48 nations and nothing else on first launch', async () => {
   await renderApp();
@@ -22,7 +23,10 @@ it('remembers the nation after a restart', async () => {
 });
 
 it('lists the teams that are still in first in switch mode', async () => {
-  await renderApp({ teamId: 9, backend: createBackendStub({ checkpoint: 'after-final' }) });
+  await renderApp({
+    teamId: TEAM_IDS.brazil,
+    backend: createBackendStub({ checkpoint: 'after-final' }),
+  });
   await pressButton('Settings');
   await pressButton(/Follow another team/);
 

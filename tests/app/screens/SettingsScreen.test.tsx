@@ -1,14 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressTab, renderApp, seedStoredValue } from '@/tests/support/renderApp';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
 
-const BRAZIL_ID = 9;
-const SCOTLAND_ID = 12;
-
 async function openSettings(history: number[] = []) {
-  await seedStoredValue('follow', { teamId: BRAZIL_ID, history, followedAt: '2026-06-11' });
+  await seedStoredValue('follow', { teamId: TEAM_IDS.brazil, history, followedAt: '2026-06-11' });
   const app = await renderApp();
   await pressButton('Settings');
   return app;
@@ -24,6 +22,14 @@ it.each(['Dark', 'All matches', '2 min'])('keeps "%s" selected after a restart',
   expect(screen.getByRole('tab', { name })).toBeSelected();
 });
 
+it('applies the chosen theme to what the system draws', async () => {
+  const { gateways } = await openSettings();
+
+  await pressTab('Dark');
+
+  expect(gateways.appearance.theme).toBe('DARK');
+});
+
 it('has no earlier journeys before a change of team', async () => {
   await openSettings();
 
@@ -31,7 +37,7 @@ it('has no earlier journeys before a change of team', async () => {
 });
 
 it('opens the journey of an earlier team', async () => {
-  await openSettings([SCOTLAND_ID]);
+  await openSettings([TEAM_IDS.scotland]);
 
   await pressButton(/Scotland/);
 

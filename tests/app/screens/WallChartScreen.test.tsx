@@ -1,8 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
-import { createBackendAfterSemiFinals, TEAM_IDS } from '@/tests/support/journeys';
+import { createBackendAfterSemiFinals } from '@/tests/support/journeys';
 import { press, pressTab, renderApp } from '@/tests/support/renderApp';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 const HELD_TITLE = 'Holding back, so nothing is spoiled';
 

@@ -1,15 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
-import { ALGERIA_ID, pressSwitch } from '@/tests/support/alerts';
-import { pressButton, renderApp } from '@/tests/support/renderApp';
+import { pressButton, pressSwitch, renderApp } from '@/tests/support/renderApp';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
-const BRAZIL_ID = 9;
-const SPAIN_ID = 29;
 const OFFER_TITLE = 'Never miss a goal';
 
 it('registers for all three alerts when accepted', async () => {
-  const { backend } = await renderApp({ teamId: ALGERIA_ID });
+  const { backend } = await renderApp({ teamId: TEAM_IDS.algeria });
 
   await pressButton('Turn on alerts');
 
@@ -19,7 +17,7 @@ it('registers for all three alerts when accepted', async () => {
 });
 
 it('says that alerts stay off when the permission is denied', async () => {
-  const { gateways } = await renderApp({ teamId: ALGERIA_ID });
+  const { gateways } = await renderApp({ teamId: TEAM_IDS.algeria });
   gateways.push.shouldGrantPermission = false;
 
   await pressButton('Turn on alerts');
@@ -28,7 +26,7 @@ it('says that alerts stay off when the permission is denied', async () => {
 });
 
 it.each(['Turn on alerts', 'Not now'])('does not return after "%s" and a restart', async (name) => {
-  const { restartApp } = await renderApp({ teamId: ALGERIA_ID });
+  const { restartApp } = await renderApp({ teamId: TEAM_IDS.algeria });
 
   await pressButton(name);
   await restartApp();
@@ -37,7 +35,7 @@ it.each(['Turn on alerts', 'Not now'])('does not return after "%s" and a restart
 });
 
 it('does not return after an alert is turned on and off in Settings', async () => {
-  await renderApp({ teamId: ALGERIA_ID });
+  await renderApp({ teamId: TEAM_IDS.algeria });
   await pressButton('Settings');
 
   await pressSwitch('Goals');
@@ -48,8 +46,8 @@ it('does not return after an alert is turned on and off in Settings', async () =
 });
 
 it.each([
-  ['team-eliminated', BRAZIL_ID],
-  ['after-final', SPAIN_ID],
+  ['team-eliminated', TEAM_IDS.brazil],
+  ['after-final', TEAM_IDS.spain],
 ] as const)('is not shown at %s, when team %d has no match left', async (checkpoint, teamId) => {
   await renderApp({ teamId, backend: createBackendStub({ checkpoint }) });
 

@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { ALGERIA_ID, pressSwitch, renderAppWithAlerts } from '@/tests/support/alerts';
-import { pressButton, renderApp, setAppState } from '@/tests/support/renderApp';
+import { renderAppWithAlerts } from '@/tests/support/alerts';
+import { leaveAndReturn, pressButton, pressSwitch, renderApp } from '@/tests/support/renderApp';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 const EXPLANATION = 'Notifications are turned off';
 
 async function openSettings() {
-  const app = await renderApp({ teamId: ALGERIA_ID });
+  const app = await renderApp({ teamId: TEAM_IDS.algeria });
   await pressButton('Settings');
   return app;
 }
@@ -16,11 +17,6 @@ async function denyPermission() {
   app.gateways.push.shouldGrantPermission = false;
   await pressSwitch('Goals');
   return app;
-}
-
-async function leaveAndReturn() {
-  await setAppState('background');
-  await setAppState('active');
 }
 
 it('does not request the permission before an alert is turned on', async () => {

@@ -4,10 +4,15 @@ import { Platform } from 'react-native';
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
 import { FakePushGateway } from '@/dev/fakes/FakePushGateway';
 import { RETRY_INTERVAL_MS } from '@/hooks/alerts/useRetriedTask';
-import { ALGERIA_ID, pressSwitch, renderAppWithAlerts } from '@/tests/support/alerts';
-import { advanceTime, pressButton, pressTab, setAppState } from '@/tests/support/renderApp';
-
-const ARGENTINA_ID = 37;
+import { renderAppWithAlerts } from '@/tests/support/alerts';
+import {
+  advanceTime,
+  pressButton,
+  pressSwitch,
+  pressTab,
+  setAppState,
+} from '@/tests/support/renderApp';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 async function openSettings() {
   const app = await renderAppWithAlerts();
@@ -22,7 +27,7 @@ it('registers the token, the platform, the team and the settings', async () => {
     {
       token: 'fake-push-token',
       platform: Platform.OS.toUpperCase(),
-      teamId: ALGERIA_ID,
+      teamId: TEAM_IDS.algeria,
       scope: 'MY_TEAM',
       notifyKickoff: false,
       notifyGoals: true,
@@ -50,7 +55,7 @@ it('follows a change of team', async () => {
   await pressButton(/Follow another team/);
   await pressButton(/^Argentina/);
 
-  expect(backend.devices.listRegistrations()).toMatchObject([{ teamId: ARGENTINA_ID }]);
+  expect(backend.devices.listRegistrations()).toMatchObject([{ teamId: TEAM_IDS.argentina }]);
 });
 
 it('follows a rotated token', async () => {

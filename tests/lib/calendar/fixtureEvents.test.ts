@@ -2,10 +2,7 @@ import type { Checkpoint } from '@/dev/stack/checkpoints';
 import { loadRecording } from '@/dev/backendStub/loadRecording';
 import { listFixtureEvents, parseMatchMarker } from '@/lib/calendar/fixtureEvents';
 import { indexTournament } from '@/lib/team/indexTournament';
-
-const BRAZIL_ID = 9;
-const SPAIN_ID = 29;
-const ENGLAND_ID = 45;
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 function loadTournament(checkpoint: Checkpoint) {
   return indexTournament(loadRecording(checkpoint).tournament);
@@ -17,7 +14,7 @@ function listMatchIds(checkpoint: Checkpoint, teamId: number) {
 
 describe('listFixtureEvents', () => {
   it('gives a two-hour event at the venue', () => {
-    const [{ details }] = listFixtureEvents(loadTournament('before-opening'), SPAIN_ID);
+    const [{ details }] = listFixtureEvents(loadTournament('before-opening'), TEAM_IDS.spain);
 
     expect(details).toMatchObject({
       title: 'Spain v Cape Verde',
@@ -28,25 +25,25 @@ describe('listFixtureEvents', () => {
   });
 
   it('marks each event with its match id', () => {
-    const fixtures = listFixtureEvents(loadTournament('before-opening'), BRAZIL_ID);
+    const fixtures = listFixtureEvents(loadTournament('before-opening'), TEAM_IDS.brazil);
 
     expect(fixtures.map(({ details }) => parseMatchMarker(details.notes))).toEqual([7, 29, 49]);
   });
 
   it('omits a knockout match until the opponent is known', () => {
-    expect(listMatchIds('last-group-matchday', SPAIN_ID)).not.toContain(84);
-    expect(listMatchIds('penalty-shootout', SPAIN_ID)).toContain(84);
+    expect(listMatchIds('last-group-matchday', TEAM_IDS.spain)).not.toContain(84);
+    expect(listMatchIds('penalty-shootout', TEAM_IDS.spain)).toContain(84);
   });
 
   it('includes the third-place match of a losing semi-finalist', () => {
-    expect(listMatchIds('after-final', ENGLAND_ID)).toContain(103);
+    expect(listMatchIds('after-final', TEAM_IDS.england)).toContain(103);
   });
 
   it('says in the title that a match is postponed', () => {
     const tournament = loadTournament('before-opening');
     Object.assign(tournament.findMatch(7), { status: 'POSTPONED' });
 
-    const [{ details }] = listFixtureEvents(tournament, BRAZIL_ID);
+    const [{ details }] = listFixtureEvents(tournament, TEAM_IDS.brazil);
 
     expect(details.title).toBe('Postponed: Brazil v Morocco');
   });

@@ -1,12 +1,11 @@
 import { calculateRecord } from '@/lib/journey/calculateRecord';
-import { loadTeamState, TEAM_IDS } from '@/tests/support/journeys';
-
-const NETHERLANDS_ID = 21;
+import { loadTeamState } from '@/tests/support/journeys';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 it('counts a lost shoot-out as a loss, without its kicks', () => {
-  const { matches } = loadTeamState('after-final', NETHERLANDS_ID);
+  const { matches } = loadTeamState('after-final', TEAM_IDS.netherlands);
 
-  expect(calculateRecord(matches, NETHERLANDS_ID)).toEqual({
+  expect(calculateRecord(matches, TEAM_IDS.netherlands)).toEqual({
     W: 2,
     D: 1,
     L: 1,

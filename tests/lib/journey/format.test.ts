@@ -5,7 +5,8 @@ import {
   formatRouteNote,
   formatTeamStatus,
 } from '@/lib/journey/format';
-import { loadTeamState, TEAM_IDS } from '@/tests/support/journeys';
+import { loadTeamState } from '@/tests/support/journeys';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 const MINUTE_MS = 60_000;
 

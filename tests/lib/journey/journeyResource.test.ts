@@ -1,5 +1,6 @@
 import { createJourneyResource } from '@/lib/journey/journeyResource';
-import { loadTeamState, TEAM_IDS } from '@/tests/support/journeys';
+import { loadTeamState } from '@/tests/support/journeys';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 const resource = createJourneyResource(TEAM_IDS.algeria);
 const { journey } = loadTeamState('last-group-matchday', TEAM_IDS.algeria);

@@ -1,5 +1,6 @@
 import { listSections, selectRoute } from '@/lib/journey/sections';
-import { loadTeamState, TEAM_IDS } from '@/tests/support/journeys';
+import { loadTeamState } from '@/tests/support/journeys';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 describe('selectRoute', () => {
   const { projectedRoutes } = loadTeamState('last-group-matchday', TEAM_IDS.algeria).journey;

@@ -1,5 +1,5 @@
 import { describeMatchStatus, formatMatchStatus } from '@/lib/match/format';
-import { buildMatch } from '@/tests/support/matchFactory';
+import { createMatch } from '@/tests/support/matchFactory';
 
 it.each([
   ["67'", { status: 'LIVE_2H', elapsed: 67, extra: 0 }],
@@ -15,10 +15,10 @@ it.each([
   ['Suspended', { status: 'SUSPENDED', elapsed: 45 }],
   ['Postponed', { status: 'POSTPONED' }],
 ])('formats the status as %s', (expected, fields) => {
-  expect(formatMatchStatus(buildMatch(fields))).toBe(expected);
+  expect(formatMatchStatus(createMatch(fields))).toBe(expected);
 });
 
 it('describes added time in words', () => {
-  const match = buildMatch({ status: 'LIVE_2H', elapsed: 90, extra: 6 });
+  const match = createMatch({ status: 'LIVE_2H', elapsed: 90, extra: 6 });
   expect(describeMatchStatus(match)).toBe('90 plus 6 minutes');
 });

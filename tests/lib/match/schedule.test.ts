@@ -1,7 +1,7 @@
 import { loadRecording } from '@/dev/backendStub/loadRecording';
 import { DateFormatter } from '@/lib/format/DateFormatter';
 import { findOpeningDay, groupMatchesByDay } from '@/lib/match/schedule';
-import { buildMatch } from '@/tests/support/matchFactory';
+import { createMatch } from '@/tests/support/matchFactory';
 
 it.each(['America/Los_Angeles', 'Asia/Kathmandu'])('lists each match once in %s', (timeZone) => {
   const { matches } = loadRecording('before-opening').tournament;
@@ -16,9 +16,9 @@ it.each([
   ['an earlier day whose match is still on', 11, 'LIVE_2H', 10],
 ])('opens at %s', (_, todayIndex, firstStatus, expectedDayIndex) => {
   const days = [
-    { dayIndex: 10, matches: [buildMatch({ status: firstStatus })] },
-    { dayIndex: 12, matches: [buildMatch()] },
-    { dayIndex: 14, matches: [buildMatch()] },
+    { dayIndex: 10, matches: [createMatch({ status: firstStatus })] },
+    { dayIndex: 12, matches: [createMatch()] },
+    { dayIndex: 14, matches: [createMatch()] },
   ];
   expect(findOpeningDay(days, todayIndex)?.dayIndex).toBe(expectedDayIndex);
 });

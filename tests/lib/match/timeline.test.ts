@@ -1,24 +1,24 @@
 import { listScorerLines } from '@/lib/match/goals';
 import { buildTimeline, listShootoutKicks } from '@/lib/match/timeline';
-import { AWAY_TEAM_ID, buildEvent, buildMatch, HOME_TEAM_ID } from '@/tests/support/matchFactory';
+import { AWAY_TEAM_ID, createEvent, createMatch, HOME_TEAM_ID } from '@/tests/support/matchFactory';
 
 function listLabels(matchFields, events) {
-  return buildTimeline(buildMatch(matchFields), events).map((item) =>
+  return buildTimeline(createMatch(matchFields), events).map((item) =>
     item.kind === 'marker' ? item.label : item.event.minute,
   );
 }
 
 describe('buildTimeline', () => {
   it('has no half-time marker during the first half', () => {
-    const events = [buildEvent({ minute: 45, extra: 2 })];
+    const events = [createEvent({ minute: 45, extra: 2 })];
     expect(listLabels({ status: 'LIVE_1H', elapsed: 45 }, events)).toEqual([45, 'Kick-off']);
   });
 
   it('marks each break with the score at that time, newest first', () => {
     const events = [
-      buildEvent({ minute: 45, extra: 2 }),
-      buildEvent({ minute: 90, teamId: AWAY_TEAM_ID }),
-      buildEvent({ minute: 106 }),
+      createEvent({ minute: 45, extra: 2 }),
+      createEvent({ minute: 90, teamId: AWAY_TEAM_ID }),
+      createEvent({ minute: 106 }),
     ];
     expect(listLabels({ status: 'FT', elapsed: 120, homeGoals: 2, awayGoals: 1 }, events)).toEqual([
       'After extra time 2 – 1',
@@ -32,30 +32,30 @@ describe('buildTimeline', () => {
   });
 
   it('leaves a cancelled goal out of the half-time score', () => {
-    const events = [buildEvent({ isCancelled: true })];
+    const events = [createEvent({ isCancelled: true })];
     expect(listLabels({ status: 'HT', elapsed: 45 }, events)).toContain('Half-time 0 – 0');
   });
 });
 
 it('keeps the running score of a shoot-out', () => {
   const events = [
-    buildEvent(),
-    buildEvent({ type: 'SHOOTOUT_MISS' }),
-    buildEvent({ type: 'SHOOTOUT_GOAL', teamId: AWAY_TEAM_ID }),
-    buildEvent({ type: 'SHOOTOUT_GOAL' }),
+    createEvent(),
+    createEvent({ type: 'SHOOTOUT_MISS' }),
+    createEvent({ type: 'SHOOTOUT_GOAL', teamId: AWAY_TEAM_ID }),
+    createEvent({ type: 'SHOOTOUT_GOAL' }),
   ];
-  const scores = listShootoutKicks(buildMatch(), events).map(({ score }) => score);
+  const scores = listShootoutKicks(createMatch(), events).map(({ score }) => score);
   expect(scores).toEqual(['0 – 0', '0 – 1', '1 – 1']);
 });
 
 describe('listScorerLines', () => {
   it("joins a scorer's goals on one line", () => {
-    const events = [buildEvent(), buildEvent({ minute: 90, extra: 2, type: 'PENALTY_GOAL' })];
+    const events = [createEvent(), createEvent({ minute: 90, extra: 2, type: 'PENALTY_GOAL' })];
     expect(listScorerLines(events, HOME_TEAM_ID)).toEqual(["Casemiro 10', 90+2' (pen)"]);
   });
 
   it('leaves out cancelled goals and shoot-out kicks', () => {
-    const events = [buildEvent({ isCancelled: true }), buildEvent({ type: 'SHOOTOUT_GOAL' })];
+    const events = [createEvent({ isCancelled: true }), createEvent({ type: 'SHOOTOUT_GOAL' })];
     expect(listScorerLines(events, HOME_TEAM_ID)).toEqual([]);
   });
 });

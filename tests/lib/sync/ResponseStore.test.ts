@@ -1,19 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { DAY_MS } from '@/constants/durations';
 import { loadRecording } from '@/dev/backendStub/loadRecording';
 import { createMatchDetailResource, liveResource, tournamentResource } from '@/lib/sync/resources';
 import { ResponseStore } from '@/lib/sync/ResponseStore';
-import { buildEvent, buildMatch } from '@/tests/support/matchFactory';
+import { createEvent, createMatch } from '@/tests/support/matchFactory';
 
 const DELAY_MS = 30_000;
 
-function buildLive(homeGoals: number, { version = 1, revision = homeGoals + 1 } = {}) {
-  const match = buildMatch({ status: 'LIVE_1H', homeGoals, awayGoals: 0, revision });
+function createLive(homeGoals: number, { version = 1, revision = homeGoals + 1 } = {}) {
+  const match = createMatch({ status: 'LIVE_1H', homeGoals, awayGoals: 0, revision });
   return { version, sourceStaleSince: null, matches: [match] };
 }
 
-function buildDetail(match) {
-  return { match, events: [buildEvent()], stats: [], lineups: [] };
+function createDetail(match) {
+  return { match, events: [createEvent()], stats: [], lineups: [] };
 }
 
 function getDisplayedGoals(store: ResponseStore) {
@@ -26,8 +27,8 @@ describe('ordering', () => {
     ['revision', { version: 2, revision: 1 }],
   ])('keeps the newer score when an older %s arrives', async (_, olderNumbers) => {
     const store = new ResponseStore(AsyncStorage);
-    await store.receive(liveResource, buildLive(1, { version: 2, revision: 5 }));
-    await store.receive(liveResource, buildLive(0, olderNumbers));
+    await store.receive(liveResource, createLive(1, { version: 2, revision: 5 }));
+    await store.receive(liveResource, createLive(0, olderNumbers));
     expect(getDisplayedGoals(store)).toBe(1);
   });
 
@@ -44,8 +45,8 @@ describe('ordering', () => {
   it('keeps the newer match detail', async () => {
     const store = new ResponseStore(AsyncStorage);
     const resource = createMatchDetailResource(76);
-    await store.receive(resource, buildDetail(buildMatch({ revision: 5 })));
-    await store.receive(resource, buildDetail(buildMatch({ revision: 4 })));
+    await store.receive(resource, createDetail(createMatch({ revision: 5 })));
+    await store.receive(resource, createDetail(createMatch({ revision: 4 })));
     expect(store.getDisplayed(resource)?.value.match.revision).toBe(5);
   });
 });
@@ -56,14 +57,14 @@ describe('with a spoiler delay and a live match', () => {
   beforeEach(async () => {
     jest.useFakeTimers();
     store = new ResponseStore(AsyncStorage);
-    await store.receive(liveResource, buildLive(0));
+    await store.receive(liveResource, createLive(0));
     store.delayQueue.setDelay(DELAY_MS);
   });
 
   it('applies each response the delay after it arrived', async () => {
-    await store.receive(liveResource, buildLive(1));
+    await store.receive(liveResource, createLive(1));
     jest.advanceTimersByTime(10_000);
-    await store.receive(liveResource, buildLive(2));
+    await store.receive(liveResource, createLive(2));
 
     const goalsOverTime = [19_999, 1, 9_999, 1].map((stepMs) => {
       jest.advanceTimersByTime(stepMs);
@@ -78,8 +79,14 @@ describe('with a spoiler delay and a live match', () => {
     expect(store.getDisplayed(liveResource)?.value.matches).toHaveLength(1);
   });
 
+  it('does not hold back the end of a match that was last seen a day ago', async () => {
+    jest.advanceTimersByTime(DAY_MS);
+    await store.receive(liveResource, { version: 2, sourceStaleSince: null, matches: [] });
+    expect(store.getDisplayed(liveResource)?.value.matches).toEqual([]);
+  });
+
   it('keeps a held response out of the offline cache', async () => {
-    await store.receive(liveResource, buildLive(1));
+    await store.receive(liveResource, createLive(1));
     const restartedStore = new ResponseStore(AsyncStorage);
     await restartedStore.restore(liveResource);
     expect(getDisplayedGoals(restartedStore)).toBe(0);
@@ -87,7 +94,7 @@ describe('with a spoiler delay and a live match', () => {
 
   it('shows the fixture without a score when it has no earlier detail', async () => {
     const resource = createMatchDetailResource(76);
-    await store.receive(resource, buildDetail(buildLive(1).matches[0]));
+    await store.receive(resource, createDetail(createLive(1).matches[0]));
     expect(store.getDisplayed(resource)?.value).toMatchObject({
       match: { homeGoals: null },
       events: [],
@@ -96,12 +103,12 @@ describe('with a spoiler delay and a live match', () => {
 
   it('does not hold back another match', async () => {
     const resource = createMatchDetailResource(1);
-    await store.receive(resource, buildDetail(buildMatch({ id: 1, status: 'FT' })));
+    await store.receive(resource, createDetail(createMatch({ id: 1, status: 'FT' })));
     expect(store.getDisplayed(resource)?.value.events).toHaveLength(1);
   });
 
   it('releases what it holds when the delay is turned off', async () => {
-    await store.receive(liveResource, buildLive(1));
+    await store.receive(liveResource, createLive(1));
     store.delayQueue.setDelay(0);
     expect(getDisplayedGoals(store)).toBe(1);
   });
@@ -110,9 +117,9 @@ describe('with a spoiler delay and a live match', () => {
     const resource = createMatchDetailResource(76);
     await store.receive(liveResource, { version: 2, sourceStaleSince: null, matches: [] });
     jest.advanceTimersByTime(DELAY_MS - 1);
-    await store.receive(resource, buildDetail(buildMatch({ status: 'FT', revision: 5 })));
+    await store.receive(resource, createDetail(createMatch({ status: 'FT', revision: 5 })));
     jest.advanceTimersByTime(1);
-    await store.receive(resource, buildDetail(buildMatch({ status: 'FT', revision: 6 })));
+    await store.receive(resource, createDetail(createMatch({ status: 'FT', revision: 6 })));
 
     jest.runAllTimers();
 

@@ -1,9 +1,9 @@
+import { HOUR_MS } from '@/constants/durations';
 import { calculatePollDelayMs } from '@/lib/sync/pollSchedule';
-import { buildMatch } from '@/tests/support/matchFactory';
+import { createMatch } from '@/tests/support/matchFactory';
 
-const match = buildMatch();
+const match = createMatch();
 const KICKOFF_MS = Date.parse(match.kickoffUtc);
-const HOUR_MS = 3_600_000;
 
 it.each([
   ['10 min with nothing on', {}, 600_000],

@@ -1,6 +1,6 @@
 import { subscribeToLiveSocket } from '@/lib/sync/subscribeToLiveSocket';
 
-function subscribe() {
+function createSubscription() {
   jest.useFakeTimers();
   const sockets = [];
   const onLive = jest.fn();
@@ -12,14 +12,14 @@ function subscribe() {
 }
 
 it('reconnects after the socket closes', () => {
-  const { sockets } = subscribe();
+  const { sockets } = createSubscription();
   sockets[0].onClose();
   jest.advanceTimersByTime(2_000);
   expect(sockets).toHaveLength(2);
 });
 
 it('does not reconnect after unsubscribing', () => {
-  const { sockets, unsubscribe } = subscribe();
+  const { sockets, unsubscribe } = createSubscription();
   unsubscribe();
   jest.runAllTimers();
   expect(sockets).toHaveLength(1);
@@ -27,7 +27,7 @@ it('does not reconnect after unsubscribing', () => {
 
 it.each(['<html>', '{"version":"1"}'])('ignores the invalid message %s', (text) => {
   jest.spyOn(console, 'warn').mockImplementation(() => undefined);
-  const { sockets, onLive } = subscribe();
+  const { sockets, onLive } = createSubscription();
   sockets[0].onMessage(text);
   expect(onLive).not.toHaveBeenCalled();
 });

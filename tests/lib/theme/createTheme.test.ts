@@ -61,3 +61,11 @@ it("keeps 4.5:1 text contrast on every nation's scoreboard", () => {
   );
   expect(failingTeams).toEqual([]);
 });
+
+it("keeps Brazil's controls yellow and draws its light-theme lines in the second colour", () => {
+  const brazil = teams.find(({ code }) => code === 'BRA');
+  expect(createTheme('light', brazil).colors).toMatchObject({
+    teamControl: '#ffdc02',
+    teamLine: '#009739',
+  });
+});

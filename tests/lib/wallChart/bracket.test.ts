@@ -5,7 +5,8 @@ import {
   tracePath,
 } from '@/lib/wallChart/bracket';
 import { formatMatchName } from '@/lib/wallChart/formatMatchName';
-import { loadTeamState, TEAM_IDS } from '@/tests/support/journeys';
+import { loadTeamState } from '@/tests/support/journeys';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 const { matches: allMatches } = loadTeamState('before-opening', TEAM_IDS.brazil);
 

@@ -5,7 +5,8 @@ import {
   listHeadToHeadLeads,
   listThirdPlaceRows,
 } from '@/lib/wallChart/standings';
-import { loadTeamState, TEAM_IDS } from '@/tests/support/journeys';
+import { loadTeamState } from '@/tests/support/journeys';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 const { standings } = loadTeamState('after-final', TEAM_IDS.brazil);
 

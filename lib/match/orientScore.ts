@@ -1,5 +1,6 @@
 import type { Match } from '@/lib/api/types';
-import type { MatchSide } from '@/lib/match/status';
+
+import type { MatchSide } from './status';
 
 /** The match with the score of `side` first, for formatting from that team's point of view. */
 export function orientScore(match: Match, side: MatchSide): Match {

@@ -1,13 +1,18 @@
 import type { Match } from '@/lib/api/types';
-import { involvesTeam, isFinished } from '@/lib/match/status';
+
+import { involvesTeam, isFinished } from './status';
+
+export function listTeamMatches(matches: readonly Match[], teamId: number): Match[] {
+  return matches.filter((match) => involvesTeam(match, teamId));
+}
 
 /** The team's first unfinished match, whether it is in progress or not. */
 export function findCurrentMatch(matches: readonly Match[], teamId: number): Match | undefined {
-  return matches.find((match) => involvesTeam(match, teamId) && !isFinished(match));
+  return listTeamMatches(matches, teamId).find((match) => !isFinished(match));
 }
 
 export function findLatestResult(matches: readonly Match[], teamId: number): Match | undefined {
-  return matches.filter((match) => involvesTeam(match, teamId) && isFinished(match)).at(-1);
+  return listTeamMatches(matches, teamId).filter(isFinished).at(-1);
 }
 
 /** The final, once it has a winner. */

@@ -1,0 +1,15 @@
+export const TEAM_IDS = {
+  mexico: 1,
+  bosnia: 6,
+  brazil: 9,
+  scotland: 12,
+  germany: 17,
+  netherlands: 21,
+  iran: 27,
+  spain: 29,
+  argentina: 37,
+  algeria: 38,
+  austria: 39,
+  jordan: 40,
+  england: 45,
+};
