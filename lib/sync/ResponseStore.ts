@@ -12,6 +12,8 @@ const MAX_LIVE_DOCUMENT_AGE_MS = 4 * HOUR_MS;
 
 interface Entry<Value> {
   received?: Value;
+  /** What the spoiler delay is holding, oldest first. */
+  held: Value[];
   displayed?: ReceivedResponse<Value>;
   restoration?: Promise<void>;
 }
@@ -49,12 +51,12 @@ export class ResponseStore {
     };
   }
 
-  /** The matches in progress on the server or on the screen. They differ during a delay. */
+  /** The matches in progress on the server, on the screen, or in a document held between them. */
   getLiveMatches(): Match[] {
-    const receivedMatches = this.getReceived(liveResource)?.matches ?? [];
-    const displayed = this.getDisplayed(liveResource);
+    const { received, held, displayed } = this.getEntry(liveResource);
     const isRecent = displayed && Date.now() - displayed.receivedAtMs < MAX_LIVE_DOCUMENT_AGE_MS;
-    return isRecent ? [...receivedMatches, ...displayed.value.matches] : receivedMatches;
+    const documents = [received, ...held, isRecent ? displayed.value : undefined];
+    return documents.flatMap((live) => live?.matches ?? []);
   }
 
   /** Loads the cached response from storage, once. */
@@ -84,7 +86,11 @@ export class ResponseStore {
     if (!entry.displayed && resource.conceal) {
       entry.displayed = { ...response, value: resource.conceal(response.value, liveMatches) };
     }
-    this.delayQueue.enqueue(() => this.display(resource, response));
+    entry.held.push(response.value);
+    this.delayQueue.enqueue(() => {
+      entry.held.shift();
+      this.display(resource, response);
+    });
     this.notifyListeners();
   }
 
@@ -98,7 +104,7 @@ export class ResponseStore {
   }
 
   private getEntry<Value>(resource: Resource<Value>): Entry<Value> {
-    if (!this.entries.has(resource.key)) this.entries.set(resource.key, {});
+    if (!this.entries.has(resource.key)) this.entries.set(resource.key, { held: [] });
     // Only this resource writes under its key, so the entry has its type.
     return this.entries.get(resource.key) as Entry<Value>;
   }

@@ -64,7 +64,7 @@ function selectInkColor(team: TeamColors, scheme: ColorScheme): string {
   return isTooPale && hasDarkSecondary ? team.secondaryColor : controlColor;
 }
 
-export function createTheme(scheme: ColorScheme, team: TeamColors = BRAND_COLORS): Theme {
+function calculateTheme(scheme: ColorScheme, team: TeamColors): Theme {
   const palette = basePalettes[scheme];
   const controlColor = selectControlColor(team, scheme);
   const inkColor = selectInkColor(team, scheme);
@@ -100,6 +100,16 @@ export function createTheme(scheme: ColorScheme, team: TeamColors = BRAND_COLORS
       switchTrackOn: ensureContrast(teamLine, [WHITE], MIN_THUMB_CONTRAST),
     },
   };
+}
+
+const themesByKey = new Map<string, Theme>();
+
+/** Cached, because the contrast search takes milliseconds and screens nest many themes. */
+export function createTheme(scheme: ColorScheme, team: TeamColors = BRAND_COLORS): Theme {
+  const key = `${scheme} ${team.primaryColor} ${team.secondaryColor}`;
+  const theme = themesByKey.get(key) ?? calculateTheme(scheme, team);
+  themesByKey.set(key, theme);
+  return theme;
 }
 
 /** Two colours that show on the scheme's surfaces and differ from each other. */

@@ -3,12 +3,12 @@ import { screen, within } from '@testing-library/react-native';
 import {
   buildLastEleven,
   createEnglandBackend,
-  ENGLAND_ID,
   openTeamMatch,
   pressShareResult,
   renderEngland,
 } from '@/tests/support/lineupBuilder';
 import { pressButton, pressTab } from '@/tests/support/renderApp';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 const CARD_URI = 'file:///cache/card.png';
 const LAST_ELEVEN =
@@ -61,7 +61,8 @@ describe('check 12: after reopening the app offline', () => {
 
 it('shares eleven names, and initials, while the photos are still loading', async () => {
   const backend = createEnglandBackend();
-  for (const player of backend.data.squads[ENGLAND_ID]) player.photoUrl = '/media/images/a.jpg';
+  for (const player of backend.data.squads[TEAM_IDS.england])
+    player.photoUrl = '/media/images/a.jpg';
   const { gateways } = await renderEngland(backend);
   await buildLastEleven();
   await pressButton('Share');

@@ -1,10 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { BRAZIL_ID, createEnglandBackend, openTeamMatch } from '@/tests/support/lineupBuilder';
+import { createEnglandBackend, openTeamMatch } from '@/tests/support/lineupBuilder';
 import { press, pressButton, renderApp } from '@/tests/support/renderApp';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 it('check 7: a result opens the Match centre, and a team name opens its squad', async () => {
-  await renderApp({ teamId: BRAZIL_ID, backend: createEnglandBackend() });
+  await renderApp({ teamId: TEAM_IDS.brazil, backend: createEnglandBackend() });
 
   await openTeamMatch(/^Brazil 1, Norway 2/);
   expect(within(screen.getByTestId('scoreboard')).getByText('1 – 2')).toBeOnTheScreen();

@@ -166,6 +166,17 @@ describe('the live bar', () => {
     expect(queryGoalFlash()).toBeNull();
   });
 
+  it('does not celebrate a goal scored during minutes in the background', async () => {
+    const { backend } = await renderApp({ teamId: TEAM_IDS.brazil });
+    await setAppState('background');
+    backend.appendGoal({ matchId: 69 });
+    await advanceTime(120_000);
+
+    await setAppState('active');
+
+    expect(queryGoalFlash()).toBeNull();
+  });
+
   it('does not celebrate a goal scored while the app was closed', async () => {
     const { backend, restartApp } = await renderApp({ teamId: TEAM_IDS.brazil });
     backend.appendGoal({ matchId: 69 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
+import { FakeNetworkGateway } from '@/dev/fakes/FakeNetworkGateway';
 import { advanceTime, pressButton, pressTab, renderApp } from '@/tests/support/renderApp';
 import { TEAM_IDS } from '@/tests/support/teamIds';
 
@@ -64,6 +65,46 @@ it('does not reveal a goal after a restart', async () => {
   await pressTab('Matches');
 
   expect(queryScore()).toEqual([]);
+});
+
+it('does not reveal a goal when the snapshot arrives before the live document', async () => {
+  const backend = createBackendStub();
+  backend.appendGoal({ matchId: 69 });
+  const network = new FakeNetworkGateway(async (request) => {
+    if (request.url.endsWith('/live')) await new Promise((resolve) => setTimeout(resolve, 1_000));
+    return backend.fetch(request);
+  });
+  await renderApp({ teamId: TEAM_IDS.algeria, settings, backend, gateways: { network } });
+  await advanceTime(1_000);
+
+  await pressTab('Matches');
+
+  expect(queryScore()).toEqual([]);
+});
+
+it('has the timeline ready in a Match centre that first opens after the delay', async () => {
+  const app = await renderApp({ teamId: TEAM_IDS.brazil, settings });
+  await appendGoal(app);
+  await advanceTime(30_000);
+  await pressTab('Matches');
+
+  await pressButton(/^Algeria 1/);
+
+  expect(screen.getByText('Riyad Mahrez')).toBeOnTheScreen();
+});
+
+it("does not reveal a goal in the scorer's squad row", async () => {
+  const backend = createBackendStub();
+  const [player] = backend.data.squads[TEAM_IDS.algeria];
+  const goalEvents = [{ matchId: 69, minute: 20, extra: null, type: 'GOAL' }];
+  backend.data.squads[TEAM_IDS.algeria] = [{ ...player, goals: 1, goalEvents }];
+  await renderApp({ teamId: TEAM_IDS.algeria, settings, backend });
+
+  await pressTab('Squad');
+
+  expect(screen.getByRole('button', { name: new RegExp(player.name) })).not.toHaveAccessibleName(
+    /1 goal/,
+  );
 });
 
 it('reveals the latest with one tap', async () => {

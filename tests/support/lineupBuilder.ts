@@ -3,9 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
 
 import { press, pressButton, pressTab, renderApp } from './renderApp';
+import { TEAM_IDS } from './teamIds';
 
-export const ENGLAND_ID = 45;
-export const BRAZIL_ID = 9;
 export const NEXT_MATCH_ID = 92;
 
 /** England have played match 80, and the team sheets of match 92 against Mexico are not out. */
@@ -14,7 +13,7 @@ export function createEnglandBackend() {
 }
 
 export function renderEngland(backend = createEnglandBackend()) {
-  return renderApp({ teamId: ENGLAND_ID, backend });
+  return renderApp({ teamId: TEAM_IDS.england, backend });
 }
 
 export async function openBuilder() {

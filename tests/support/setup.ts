@@ -15,6 +15,7 @@ jest.mock('expo-localization', () => ({
 }));
 
 beforeEach(async () => {
+  jest.spyOn(console, 'error').mockClear();
   AppState.currentState = 'active';
   await AsyncStorage.clear();
 });
@@ -23,4 +24,6 @@ afterEach(async () => {
   // Unmounting clears fake timers, and Node's own clearImmediate hangs the process when given one.
   await cleanupAsync();
   jest.useRealTimers();
+  // React reports an update outside act() and an invalid prop only this way.
+  expect(console.error).not.toHaveBeenCalled();
 });

@@ -2,13 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
-import {
-  buildLastEleven,
-  ENGLAND_ID,
-  openBuilder,
-  renderEngland,
-} from '@/tests/support/lineupBuilder';
+import { buildLastEleven, openBuilder, renderEngland } from '@/tests/support/lineupBuilder';
 import { press, pressButton, pressTab } from '@/tests/support/renderApp';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 function queryButton(name: string | RegExp) {
   return screen.queryByRole('button', { name });
@@ -131,7 +127,9 @@ describe('storage', () => {
     await buildLastEleven();
     await pressButton('Save');
     const { squads } = backend.data;
-    squads[ENGLAND_ID] = squads[ENGLAND_ID].filter(({ name }) => name !== 'Jordan Pickford');
+    squads[TEAM_IDS.england] = squads[TEAM_IDS.england].filter(
+      ({ name }) => name !== 'Jordan Pickford',
+    );
 
     await restartApp();
     await openBuilder();

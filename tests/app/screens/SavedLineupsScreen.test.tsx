@@ -1,19 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  BRAZIL_ID,
-  buildLastEleven,
-  ENGLAND_ID,
-  openBuilder,
-  renderEngland,
-} from '@/tests/support/lineupBuilder';
+import { buildLastEleven, openBuilder, renderEngland } from '@/tests/support/lineupBuilder';
 import { createLineup } from '@/tests/support/lineups';
 import { pressButton, seedStoredValue } from '@/tests/support/renderApp';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
-const englandLineup = createLineup({ id: 'england', teamId: ENGLAND_ID, title: 'Three Lions' });
+const englandLineup = createLineup({
+  id: 'england',
+  teamId: TEAM_IDS.england,
+  title: 'Three Lions',
+});
 const brazilLineup = createLineup({
   id: 'brazil',
-  teamId: BRAZIL_ID,
+  teamId: TEAM_IDS.brazil,
   title: 'Seleção',
   slots: [{ slotIndex: 0, playerId: 901 }],
 });

@@ -1,19 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  BRAZIL_ID,
-  createEnglandBackend,
-  ENGLAND_ID,
-  renderEngland,
-} from '@/tests/support/lineupBuilder';
+import { createEnglandBackend, renderEngland } from '@/tests/support/lineupBuilder';
 import { advanceTime, press, pressButton, pressTab, renderApp } from '@/tests/support/renderApp';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 const HIDDEN = { includeHiddenElements: true };
 
 async function openSquadWithKane(changes = {}) {
   const backend = createEnglandBackend();
-  const kane = backend.data.squads[ENGLAND_ID].find(({ name }) => name === 'Harry Kane');
-  backend.data.squads[ENGLAND_ID] = [Object.assign(kane, changes)];
+  const kane = backend.data.squads[TEAM_IDS.england].find(({ name }) => name === 'Harry Kane');
+  backend.data.squads[TEAM_IDS.england] = [Object.assign(kane, changes)];
   await renderEngland(backend);
   await pressTab('Squad');
 }
@@ -34,7 +30,7 @@ describe('Squad', () => {
   });
 
   it('keeps the followed nation after another squad is opened', async () => {
-    await renderApp({ teamId: BRAZIL_ID, backend: createEnglandBackend() });
+    await renderApp({ teamId: TEAM_IDS.brazil, backend: createEnglandBackend() });
     await pressTab('Matches');
     await press(screen.getByRole('radio', { name: 'My team' }));
     await press(screen.getByRole('link', { name: 'Norway squad' }));
@@ -56,11 +52,11 @@ describe('Squad', () => {
 
   it('loads after a retry when the first request failed', async () => {
     const backend = createEnglandBackend();
-    backend.overrideResponse(`/teams/${ENGLAND_ID}/squad`, { status: 500, body: {} });
+    backend.overrideResponse(`/teams/${TEAM_IDS.england}/squad`, { status: 500, body: {} });
     await renderEngland(backend);
     await pressTab('Squad');
     await advanceTime(5_000);
-    backend.overrideResponse(`/teams/${ENGLAND_ID}/squad`, null);
+    backend.overrideResponse(`/teams/${TEAM_IDS.england}/squad`, null);
 
     await pressButton('Try again');
 

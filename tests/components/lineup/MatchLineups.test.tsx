@@ -1,10 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-  BRAZIL_ID,
   buildLastEleven,
   createEnglandBackend,
-  ENGLAND_ID,
   NEXT_MATCH_ID,
   openBuilder,
   openTeamMatch,
@@ -12,6 +10,7 @@ import {
 } from '@/tests/support/lineupBuilder';
 import { createSheet } from '@/tests/support/lineups';
 import { advanceTime, pressButton, pressTab, renderApp } from '@/tests/support/renderApp';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 /** England's last eleven, with Saka and Gordon for Rashford and Madueke. */
 const STARTER_IDS = [4501, 4502, 4503, 4506, 4525, 4504, 4508, 4510, 4509, 4507, 4518];
@@ -25,7 +24,7 @@ async function publishSheet({ backend, emitLive }) {
   await advanceTime(1_000);
   const sheet = createSheet({
     matchId: NEXT_MATCH_ID,
-    teamId: ENGLAND_ID,
+    teamId: TEAM_IDS.england,
     starterPlayerIds: STARTER_IDS,
     publishedAt: new Date().toISOString(),
   });
@@ -56,7 +55,7 @@ describe('team sheets', () => {
   });
 
   it('marks a scorer on the pitch, and opens his profile', async () => {
-    await renderApp({ teamId: BRAZIL_ID, backend: createEnglandBackend() });
+    await renderApp({ teamId: TEAM_IDS.brazil, backend: createEnglandBackend() });
     await openLineups(/^Brazil 1, Norway 2/);
 
     await pressButton(/^Erling Haaland, scored/);
@@ -65,7 +64,7 @@ describe('team sheets', () => {
   });
 
   it('lists a substitute with the minute in which he came on', async () => {
-    await renderApp({ teamId: BRAZIL_ID, backend: createEnglandBackend() });
+    await renderApp({ teamId: TEAM_IDS.brazil, backend: createEnglandBackend() });
 
     await openLineups(/^Brazil 1, Norway 2/);
 
@@ -102,6 +101,20 @@ describe('prediction', () => {
 
     expect(screen.getByText('Lineup saved')).toBeOnTheScreen();
     expect(screen.queryByText(/of 11|Your prediction/)).toBeNull();
+  });
+
+  it('does not score a lineup that was saved with an empty slot', async () => {
+    const app = await renderEngland();
+    await buildLastEleven();
+    await pressButton(/^Harry Kane/);
+    await pressButton('Leave this position empty');
+    await pressButton('Save');
+    await pressButton('Back');
+    await publishSheet(app);
+
+    await openLineups(/^Mexico versus England/);
+
+    expect(screen.queryByText(/ of 11$/)).toBeNull();
   });
 
   it('shares the score as a card', async () => {

@@ -51,6 +51,17 @@ describe('ordering', () => {
   });
 });
 
+it('holds back the final whistle of a match that the delay has not shown yet', async () => {
+  jest.useFakeTimers();
+  const store = new ResponseStore(AsyncStorage);
+  store.delayQueue.setDelay(DELAY_MS);
+  await store.receive(liveResource, createLive(1));
+
+  await store.receive(liveResource, { version: 2, sourceStaleSince: null, matches: [] });
+
+  expect(store.getDisplayed(liveResource)).toBeUndefined();
+});
+
 describe('with a spoiler delay and a live match', () => {
   let store: ResponseStore;
 
