@@ -5,7 +5,7 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       // A failed request shows cached data at once, and the next poll retries it.
       queries: { retry: false, networkMode: 'always', gcTime: Infinity },
-      mutations: { networkMode: 'always', gcTime: Infinity },
+      mutations: { networkMode: 'always' },
     },
   });
 }

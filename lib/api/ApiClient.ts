@@ -21,6 +21,15 @@ export class ApiStatusError extends Error {
   }
 }
 
+/** On Android, expo/fetch never settles the body of an interrupted or aborted response. */
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_, reject) => {
+    signal.addEventListener('abort', () => {
+      reject(new Error(`Request timed out after ${REQUEST_TIMEOUT_MS} ms`));
+    });
+  });
+}
+
 export class ApiClient {
   private readonly origin: string;
   private readonly client: Client<paths>;
@@ -44,7 +53,10 @@ export class ApiClient {
     const controller = new AbortController();
     const timeoutId = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
     try {
-      const { data, response } = await sendRequest(this.client, controller.signal);
+      const { data, response } = await Promise.race([
+        sendRequest(this.client, controller.signal),
+        rejectOnAbort(controller.signal),
+      ]);
       if (!response.ok) throw new ApiStatusError(response.status, response.url);
       return data;
     } finally {
