@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { RootScreenProps } from '@/app/navigation/routes';
+import { CompactScore } from '@/components/matchCentre/CompactScore';
 import { MatchTabs } from '@/components/matchCentre/MatchTabs';
 import { Scoreboard } from '@/components/matchCentre/Scoreboard';
 import { TeamGradient } from '@/components/matchCentre/TeamGradient';
@@ -21,6 +23,9 @@ import type { Match } from '@/lib/api/types';
 import { formatStageName } from '@/lib/match/format';
 import { hasStarted, selectNewerMatch } from '@/lib/match/status';
 
+/** The scroll offset at which the scoreboard's score has passed under the header. */
+const COMPACT_SCORE_OFFSET = 56;
+
 export function MatchCentreScreen({ route }: RootScreenProps<'MatchCentre'>) {
   const match = useTournament().findMatch(route.params.matchId);
   if (match) return <MatchCentre key={match.id} snapshotMatch={match} />;
@@ -35,10 +40,11 @@ export function MatchCentreScreen({ route }: RootScreenProps<'MatchCentre'>) {
 function MatchCentre({ snapshotMatch }: { snapshotMatch: Match }) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  const [isScoreCompact, setIsScoreCompact] = useState(false);
   const detailState = useMatchDetail(snapshotMatch.id);
   const summary = useMatchSummary(selectNewerMatch(snapshotMatch, detailState.data?.match));
   const { match, home, away } = summary;
-  const canShare = hasStarted(match) && detailState.data !== undefined;
+  const canShare = hasStarted(match);
   const shareAction = {
     icon: 'share-outline',
     label: matchCentreStrings.shareResult,
@@ -51,13 +57,24 @@ function MatchCentre({ snapshotMatch }: { snapshotMatch: Match }) {
         <StackHeader
           title={`${formatStageName(match)} · ${match.city}`}
           trailing={canShare && <IconButton {...shareAction} />}
-        />
+        >
+          {isScoreCompact ? <CompactScore summary={summary} /> : undefined}
+        </StackHeader>
       </TeamGradient>
-      <ScrollView refreshControl={<PullToRefresh />}>
+      <ScrollView
+        testID="match-centre"
+        onScroll={({ nativeEvent }) =>
+          setIsScoreCompact(nativeEvent.contentOffset.y > COMPACT_SCORE_OFFSET)
+        }
+        scrollEventThrottle={50}
+        refreshControl={<PullToRefresh />}
+      >
         <Scoreboard summary={summary} events={detailState.data?.events ?? []} />
         <View style={styles.body}>
           <MatchTabs match={match} detailState={detailState} />
-          {canShare && <Button {...shareAction} />}
+          {canShare && (
+            <Button {...shareAction} variant={detailState.data ? 'primary' : 'secondary'} />
+          )}
         </View>
       </ScrollView>
     </Screen>

@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     gap: 8,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingBottom: 6,
+    paddingBottom: 10,
   },
 });

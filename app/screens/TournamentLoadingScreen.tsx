@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { PickerHeading } from '@/components/picker/PickerHeading';
+import { TILE_GAP, useTileWidth } from '@/components/picker/useTileWidth';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
@@ -8,7 +9,7 @@ import { commonStrings } from '@/constants/strings/common';
 import { pickerStrings } from '@/constants/strings/picker';
 import { CARD_RADIUS, SCREEN_MARGIN } from '@/constants/tokens';
 
-const SKELETON_TILE_COUNT = 12;
+const SKELETON_TILE_COUNT = 15;
 
 interface TournamentLoadingScreenProps {
   isFirstLaunch: boolean;
@@ -19,6 +20,7 @@ interface TournamentLoadingScreenProps {
 /** Shows while the phone has no snapshot at all. */
 export function TournamentLoadingScreen(props: TournamentLoadingScreenProps) {
   const { isFirstLaunch, isError, onRetry } = props;
+  const tileWidth = useTileWidth();
   return (
     <Screen>
       <PickerHeading
@@ -39,7 +41,7 @@ export function TournamentLoadingScreen(props: TournamentLoadingScreenProps) {
         <Skeleton style={styles.grid}>
           <SkeletonBlock width="100%" height={46} radius={14} />
           {Array.from({ length: SKELETON_TILE_COUNT }, (_, tileIndex) => (
-            <SkeletonBlock key={tileIndex} width="31.4%" height={112} radius={CARD_RADIUS} />
+            <SkeletonBlock key={tileIndex} width={tileWidth} height={112} radius={CARD_RADIUS} />
           ))}
         </Skeleton>
       )}
@@ -52,8 +54,7 @@ const styles = StyleSheet.create({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: 10,
+    gap: TILE_GAP,
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: 12,
   },

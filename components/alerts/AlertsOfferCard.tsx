@@ -12,6 +12,7 @@ import { useSettings } from '@/hooks/useSettings';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { ALERT_TOGGLES, hasEnabledAlert } from '@/lib/alerts/registration';
 import { storedIsOfferAnswered } from '@/lib/alerts/storedAlerts';
+import { isFinished } from '@/lib/match/status';
 
 /** Shown until the fan answers it, while the followed team can still play. */
 export function AlertsOfferCard() {
@@ -22,7 +23,7 @@ export function AlertsOfferCard() {
   const [isAnswered, updateIsAnswered] = useStoredValue(storedIsOfferAnswered);
   const showToast = useShowToast();
 
-  const canPlay = !team.eliminated && matches.some(({ status }) => status !== 'FT');
+  const canPlay = !team.eliminated && !matches.every(isFinished);
   if (isAnswered || hasEnabledAlert(settings) || !canPlay) return null;
 
   async function acceptOffer(): Promise<void> {

@@ -13,7 +13,7 @@ const EMBLEM_WIDTH = 48;
 const MIN_TITLE_SIZE = 26;
 const MIN_TITLE_SIZE_BESIDE_BADGE = 34;
 
-/** The badge moves down beside the detail when it would make the title too small. */
+/** The badge moves up beside the label when it would make the title too small. */
 function useTitleLayout(
   title: string,
   badgeText = '',
@@ -51,9 +51,12 @@ export function HeroPanel(props: HeroPanelProps) {
       pressedScale={0.98}
       style={styles.panel}
     >
-      <Text variant="label" color="textOnTeam">
-        {label}
-      </Text>
+      <View style={styles.row}>
+        <Text variant="label" color="textOnTeam" style={styles.label}>
+          {label}
+        </Text>
+        {!isBadgeBesideTitle && badgeElement}
+      </View>
       <View style={styles.row}>
         <View style={styles.heading}>
           <Text
@@ -68,12 +71,9 @@ export function HeroPanel(props: HeroPanelProps) {
         </View>
         {isBadgeBesideTitle && badgeElement}
       </View>
-      <View style={styles.row}>
-        <Text variant="bodyStrong" color="textOnTeam" style={styles.detail}>
-          {detail}
-        </Text>
-        {!isBadgeBesideTitle && badgeElement}
-      </View>
+      <Text variant="bodyStrong" color="textOnTeam">
+        {detail}
+      </Text>
     </Touchable>
   );
 }
@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flexShrink: 1 },
-  detail: { flex: 1 },
+  label: { flex: 1 },
 });

@@ -22,8 +22,8 @@ export function RouteRail({ stage, state, nextState }: RouteRailProps) {
     PASSED: { backgroundColor: colors.teamControl, borderColor: colors.teamLine },
     CURRENT: {
       borderWidth: 7,
-      borderColor: colors.teamLine,
-      boxShadow: `0 0 0 4px ${applyOpacity(colors.teamLine, 0.22)}`,
+      borderColor: colors.teamControl,
+      boxShadow: `0 0 0 1px ${colors.teamLine}, 0 0 0 4px ${applyOpacity(colors.teamLine, 0.22)}`,
     },
     ELIMINATED: { borderColor: colors.teamLine },
     UPCOMING: { borderColor: inactiveColor },

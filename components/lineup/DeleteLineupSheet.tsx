@@ -1,11 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-
 import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { Sheet, SheetQuestion } from '@/components/ui/Sheet';
 import { commonStrings } from '@/constants/strings/common';
 import { lineupStrings } from '@/constants/strings/lineup';
-import { SCREEN_MARGIN } from '@/constants/tokens';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import {
   deleteLineup,
@@ -29,10 +25,7 @@ export function DeleteLineupSheet({ lineup, onClose }: { lineup: Lineup; onClose
 
   return (
     <Sheet title={lineupStrings.deleteTitle(getLineupTitle(lineup))} onClose={onClose}>
-      <View style={styles.content}>
-        <Text color="textSecondary" style={styles.message}>
-          {lineupStrings.deleteMessage}
-        </Text>
+      <SheetQuestion message={lineupStrings.deleteMessage}>
         <Button
           label={lineupStrings.delete}
           variant="destructive"
@@ -46,12 +39,7 @@ export function DeleteLineupSheet({ lineup, onClose }: { lineup: Lineup; onClose
           />
         )}
         <Button label={commonStrings.cancel} variant="raised" onPress={onClose} />
-      </View>
+      </SheetQuestion>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: 8, padding: SCREEN_MARGIN, paddingTop: 0 },
-  message: { marginBottom: 12 },
-});

@@ -6,8 +6,7 @@ import { RowBadge } from '@/components/squad/RowBadge';
 import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { Sheet, SheetQuestion } from '@/components/ui/Sheet';
 import { POSITIONS, type SlotRole } from '@/constants/formations';
 import { lineupStrings } from '@/constants/strings/lineup';
 import { squadStrings } from '@/constants/strings/squad';
@@ -46,10 +45,7 @@ export function PlayerSheet({ squad, selection, slot, onChange, onClose }: Playe
     const title = lineupStrings.mismatchTitle(mismatch.player.shortName, mismatch.role[0]);
     return (
       <Sheet title={title} onClose={onClose}>
-        <View style={styles.confirmation}>
-          <Text color="textSecondary" style={styles.message}>
-            {lineupStrings.mismatchMessage(mismatch.player.position)}
-          </Text>
+        <SheetQuestion message={lineupStrings.mismatchMessage(mismatch.player.position)}>
           <Button
             label={lineupStrings.confirmMismatch}
             onPress={() => onChange(unconfirmedSelection)}
@@ -59,7 +55,7 @@ export function PlayerSheet({ squad, selection, slot, onChange, onClose }: Playe
             variant="raised"
             onPress={() => setUnconfirmedSelection(undefined)}
           />
-        </View>
+        </SheetQuestion>
       </Sheet>
     );
   }
@@ -125,6 +121,4 @@ const styles = StyleSheet.create({
   listContent: { paddingHorizontal: 4, paddingBottom: 12 },
   sectionHeader: { marginHorizontal: 10, marginTop: 0 },
   removeButton: { marginHorizontal: SCREEN_MARGIN, marginVertical: 12 },
-  confirmation: { gap: 8, padding: SCREEN_MARGIN, paddingTop: 0 },
-  message: { marginBottom: 12 },
 });

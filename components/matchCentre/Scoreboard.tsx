@@ -20,6 +20,9 @@ import { selectOpponentColors } from '@/lib/theme/createTheme';
 
 import { TeamGradient } from './TeamGradient';
 
+/** "Herzegovina" and a date must fit side by side on a 320 pt screen. */
+const MAX_LABEL_FONT_SCALE = 1.1;
+
 interface ScoreboardProps {
   summary: MatchSummary;
   events: readonly MatchEvent[];
@@ -61,7 +64,7 @@ function ScoreboardSide({ side: { team, name } }: { side: SideSummary }) {
       <Text
         variant="bodyStrong"
         color={team ? 'textPrimary' : 'textSecondary'}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         isCentered
       >
         {name}
@@ -109,7 +112,7 @@ function ScoreAndClock({ match }: { match: Match }) {
         <Text
           variant="captionStrong"
           color={isLive ? 'statusLive' : 'textPrimary'}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         >
           {match.status === 'SCHEDULED' ? day : formatMatchStatus(match)}
         </Text>
@@ -147,7 +150,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 12,
+    paddingHorizontal: 10,
     paddingVertical: 4,
     borderRadius: PILL_RADIUS,
   },

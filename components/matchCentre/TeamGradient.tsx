@@ -19,7 +19,14 @@ export function TeamGradient({ homeTeam, awayTeam, style, children }: TeamGradie
   const gradientId = useId();
   return (
     <View style={styles.container}>
-      <Svg width="100%" height="100%" style={styles.gradient}>
+      {/* Android does not recompute a percentage inside the SVG when the view is resized. */}
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none"
+        style={styles.gradient}
+      >
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
             <Stop offset="0" stopColor={createScoreboardColor(homeTeam)} />
@@ -27,7 +34,7 @@ export function TeamGradient({ homeTeam, awayTeam, style, children }: TeamGradie
             <Stop offset="1" stopColor={createScoreboardColor(awayTeam)} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
       <ThemeProvider scheme="dark">
         <View style={style}>{children}</View>

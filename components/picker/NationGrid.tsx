@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -12,18 +12,7 @@ import type { Team } from '@/lib/api/types';
 import { searchTeams } from '@/lib/team/searchTeams';
 
 import { NationTile } from './NationTile';
-
-const TILE_GAP = 10;
-const MIN_TILE_WIDTH = 88;
-const MAX_COLUMN_COUNT = 3;
-
-function useTileWidth(): number {
-  const { width, fontScale } = useWindowDimensions();
-  const availableWidth = width - 2 * SCREEN_MARGIN + TILE_GAP;
-  const fittingCount = Math.floor(availableWidth / (MIN_TILE_WIDTH * fontScale + TILE_GAP));
-  const columnCount = Math.min(Math.max(fittingCount, 2), MAX_COLUMN_COUNT);
-  return Math.floor(availableWidth / columnCount - TILE_GAP);
-}
+import { TILE_GAP, useTileWidth } from './useTileWidth';
 
 interface NationGridProps {
   /** Set in switch mode, where the teams that are still in come first. */

@@ -29,7 +29,7 @@ export function TeamHeading({ team, subtitle, trailing }: TeamHeadingProps) {
         >
           {team.name}
         </Text>
-        <Text variant="captionStrong" color="textOnTeam">
+        <Text variant="captionStrong" color="textOnTeam" maxFontSizeMultiplier={1.15}>
           {subtitle}
         </Text>
       </View>

@@ -1,6 +1,9 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
+/** Clipped by the SVG. Android does not recompute a percentage when the view is resized. */
+const MAX_LENGTH = 2_000;
+
 interface DashedLineProps {
   direction: 'horizontal' | 'vertical';
   color: string;
@@ -12,9 +15,10 @@ interface DashedLineProps {
 /** Drawn as SVG, because iOS does not dash a border on one side only. */
 export function DashedLine({ direction, color, thickness, style }: DashedLineProps) {
   const isHorizontal = direction === 'horizontal';
+  const center = thickness / 2;
   const ends = isHorizontal
-    ? { x1: 0, x2: '100%', y1: '50%', y2: '50%' }
-    : { x1: '50%', x2: '50%', y1: 0, y2: '100%' };
+    ? { x1: 0, x2: MAX_LENGTH, y1: center, y2: center }
+    : { x1: center, x2: center, y1: 0, y2: MAX_LENGTH };
   return (
     <View style={[isHorizontal ? { height: thickness } : { width: thickness }, style]}>
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>

@@ -1,14 +1,18 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { commonStrings } from '@/constants/strings/common';
 import { SCREEN_MARGIN } from '@/constants/tokens';
+import { useIsMotionReduced } from '@/contexts/DeviceSettingsContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+const ENTRANCE_DURATION_MS = 200;
+const ENTRANCE_DISTANCE = 80;
 
 interface SheetProps {
   title: string;
@@ -20,19 +24,39 @@ interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps) {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const isMotionReduced = useIsMotionReduced();
+  const [opacity] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
+  const [translateY] = useState(() =>
+    opacity.interpolate({ inputRange: [0, 1], outputRange: [ENTRANCE_DISTANCE, 0] }),
+  );
+
+  useEffect(() => {
+    Animated.timing(opacity, {
+      toValue: 1,
+      duration: ENTRANCE_DURATION_MS,
+      useNativeDriver: true,
+    }).start();
+  }, [opacity]);
+
+  // The modal itself is not animated: iOS cannot present one while the previous one animates out.
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType="none"
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, { opacity }]} />
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <Pressable aria-hidden onPress={onClose} style={styles.dismissArea} />
-        <View
+        <Animated.View
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: bottom }]}
+          style={[
+            styles.sheet,
+            { backgroundColor: colors.surface, paddingBottom: bottom },
+            { opacity, transform: [{ translateY }] },
+          ]}
         >
           <View style={styles.header}>
             <Text role="heading" variant="score" style={styles.title}>
@@ -41,9 +65,21 @@ export function Sheet({ title, onClose, children }: SheetProps) {
             <IconButton icon="close" label={commonStrings.close} onPress={onClose} />
           </View>
           {children}
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
+  );
+}
+
+/** A sheet's explanation, above its buttons. */
+export function SheetQuestion({ message, children }: { message: string; children: ReactNode }) {
+  return (
+    <View style={styles.question}>
+      <Text color="textSecondary" style={styles.message}>
+        {message}
+      </Text>
+      {children}
+    </View>
   );
 }
 
@@ -61,23 +97,21 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
   const { title, message, confirmLabel, cancelLabel, isDestructive, onConfirm, onCancel } = props;
   return (
     <Sheet title={title} onClose={onCancel}>
-      <View style={styles.confirmation}>
-        <Text color="textSecondary" style={styles.message}>
-          {message}
-        </Text>
+      <SheetQuestion message={message}>
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'destructive' : 'primary'}
           onPress={onConfirm}
         />
         <Button label={cancelLabel ?? commonStrings.cancel} variant="raised" onPress={onCancel} />
-      </View>
+      </SheetQuestion>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: 'rgba(2, 6, 12, 0.6)' },
+  container: { flex: 1 },
+  backdrop: { backgroundColor: 'rgba(2, 6, 12, 0.6)' },
   dismissArea: { flexGrow: 1, minHeight: 96 },
   sheet: { flexShrink: 1, borderTopLeftRadius: 24, borderTopRightRadius: 24, overflow: 'hidden' },
   header: {
@@ -89,6 +123,6 @@ const styles = StyleSheet.create({
     paddingRight: 6,
   },
   title: { flex: 1 },
-  confirmation: { gap: 8, padding: SCREEN_MARGIN, paddingTop: 0 },
+  question: { gap: 8, padding: SCREEN_MARGIN, paddingTop: 0 },
   message: { marginBottom: 12 },
 });

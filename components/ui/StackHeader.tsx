@@ -14,13 +14,16 @@ interface StackHeaderProps {
   title?: string;
   /** Makes the title a button, marked by a small icon. */
   titleAction?: { label: string; icon: IconName; onPress: () => void };
+  /** Takes the place of the title. */
+  children?: ReactNode;
   /** Usually one `IconButton`. */
   trailing?: ReactNode;
   color?: ColorToken;
   style?: StyleProp<ViewStyle>;
 }
 
-export function StackHeader({ title, titleAction, trailing, color, style }: StackHeaderProps) {
+export function StackHeader(props: StackHeaderProps) {
+  const { title, titleAction, children, trailing, color, style } = props;
   const navigation = useNavigation();
   const titleText = title !== undefined && (
     <Text
@@ -28,6 +31,7 @@ export function StackHeader({ title, titleAction, trailing, color, style }: Stac
       variant="bodyStrong"
       color={color}
       numberOfLines={2}
+      maxFontSizeMultiplier={1.2}
       isCentered
       style={styles.titleText}
     >
@@ -52,7 +56,7 @@ export function StackHeader({ title, titleAction, trailing, color, style }: Stac
           <Icon name={titleAction.icon} size={15} color="textSecondary" />
         </Touchable>
       ) : (
-        <View style={styles.title}>{titleText}</View>
+        <View style={styles.title}>{children ?? titleText}</View>
       )}
       <View style={styles.trailing}>{trailing}</View>
     </View>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import {
   Animated,
   Pressable,
@@ -26,9 +26,15 @@ export function Touchable({ style, pressedScale = 0.96, ...props }: TouchablePro
     Animated.spring(pressProgress, { toValue, speed: 30, useNativeDriver: true }).start();
   }
 
-  function interpolatePress(pressedValue: number) {
-    return pressProgress.interpolate({ inputRange: [0, 1], outputRange: [1, pressedValue] });
-  }
+  // The opacity stays animated when disabled: iOS ignores a plain value after a native-driven one.
+  const pressStyle = useMemo(() => {
+    const interpolatePress = (outputRange: number[]) =>
+      pressProgress.interpolate({ inputRange: [0, 1], outputRange });
+    return {
+      opacity: interpolatePress(props.disabled ? [0.5, 0.5] : [1, 0.7]),
+      transform: [{ scale: interpolatePress([1, isMotionReduced ? 1 : pressedScale]) }],
+    };
+  }, [pressProgress, props.disabled, isMotionReduced, pressedScale]);
 
   return (
     <AnimatedPressable
@@ -36,13 +42,7 @@ export function Touchable({ style, pressedScale = 0.96, ...props }: TouchablePro
       {...props}
       onPressIn={() => animatePress(1)}
       onPressOut={() => animatePress(0)}
-      style={[
-        style,
-        {
-          opacity: props.disabled ? 0.5 : interpolatePress(0.7),
-          transform: [{ scale: interpolatePress(isMotionReduced ? 1 : pressedScale) }],
-        },
-      ]}
+      style={[style, pressStyle]}
     />
   );
 }

@@ -1,7 +1,8 @@
 import { selectionAsync } from 'expo-haptics';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, PILL_RADIUS, SCREEN_MARGIN } from '@/constants/tokens';
 import { useIsMotionReduced } from '@/contexts/DeviceSettingsContext';
@@ -9,22 +10,25 @@ import { useTheme } from '@/contexts/ThemeContext';
 
 import { ChartText } from './ChartText';
 
-const ITEM_PADDING = 5;
-
 interface IndexBarProps {
   items: readonly { label: string; spokenLabel: string }[];
   selectedIndex: number;
   onSelect: (index: number) => void;
 }
 
-/** Jumps to a group or a round. When its items overflow, it keeps the selected one centred. */
+/** Jumps to a group or a round. When its items overflow, it scrolls by whole items. */
 export function IndexBar({ items, selectedIndex, onSelect }: IndexBarProps) {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const isMotionReduced = useIsMotionReduced();
   const scrollRef = useRef<ScrollView>(null);
-  const selectionCenter = SCREEN_MARGIN - ITEM_PADDING + (selectedIndex + 0.5) * MIN_TOUCH_SIZE;
-  const offset = Math.max(selectionCenter - width / 2, 0);
+  const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
+  const barWidth = width - 2 * SCREEN_MARGIN;
+  const visibleCount = Math.min(Math.floor(barWidth / MIN_TOUCH_SIZE), items.length);
+  const itemWidth = barWidth / visibleCount;
+  const hiddenCount = items.length - visibleCount;
+  const centeringIndex = Math.max(selectedIndex - Math.floor(visibleCount / 2), 0);
+  const offset = Math.min(centeringIndex, hiddenCount) * itemWidth;
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ x: offset, animated: !isMotionReduced });
@@ -36,13 +40,18 @@ export function IndexBar({ items, selectedIndex, onSelect }: IndexBarProps) {
   }
 
   return (
-    <View role="tablist">
+    <View role="tablist" style={styles.bar}>
+      <OverflowHint icon="chevron-back" isVisible={firstVisibleIndex > 0} />
       <ScrollView
         ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         onContentSizeChange={() => scrollRef.current?.scrollTo({ x: offset, animated: false })}
-        contentContainerStyle={styles.content}
+        snapToInterval={itemWidth}
+        onScroll={({ nativeEvent }) =>
+          setFirstVisibleIndex(Math.round(nativeEvent.contentOffset.x / itemWidth))
+        }
+        scrollEventThrottle={50}
       >
         {items.map(({ label, spokenLabel }, index) => {
           const isSelected = index === selectedIndex;
@@ -54,7 +63,7 @@ export function IndexBar({ items, selectedIndex, onSelect }: IndexBarProps) {
               aria-label={spokenLabel}
               aria-selected={isSelected}
               onPress={() => selectItem(index)}
-              style={styles.item}
+              style={[styles.item, { width: itemWidth }]}
             >
               <View style={[styles.pill, { backgroundColor }]}>
                 <ChartText variant="button" color={isSelected ? 'textOnControl' : 'textSecondary'}>
@@ -65,12 +74,22 @@ export function IndexBar({ items, selectedIndex, onSelect }: IndexBarProps) {
           );
         })}
       </ScrollView>
+      <OverflowHint icon="chevron-forward" isVisible={firstVisibleIndex < hiddenCount} />
+    </View>
+  );
+}
+
+function OverflowHint({ icon, isVisible }: { icon: IconName; isVisible: boolean }) {
+  return (
+    <View style={styles.hint}>
+      {isVisible && <Icon name={icon} size={12} color="textSecondary" />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN - ITEM_PADDING, paddingVertical: 4 },
-  item: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: ITEM_PADDING },
+  bar: { flexDirection: 'row', alignItems: 'center', paddingVertical: 4 },
+  hint: { width: SCREEN_MARGIN, alignItems: 'center' },
+  item: { height: MIN_TOUCH_SIZE, padding: 5 },
   pill: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: PILL_RADIUS },
 });

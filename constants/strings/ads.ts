@@ -1,3 +1,5 @@
+import { addArticle } from './teamNames';
+
 export const adsStrings = {
   badge: 'Ad',
   describeBanner: (headline: string, detail: string) => `Advertisement. ${headline}. ${detail}`,
@@ -29,10 +31,10 @@ export const adsStrings = {
     'Your phone is set not to allow tracking, so ads are the same for everyone. You can change that in your phone’s settings.',
   houseBanners: {
     lineupHeadline: 'Be the manager',
-    nationLineupHeadline: (nationName: string) => `Manage ${nationName}`,
-    lineupDetail: 'Pick your XI and share it',
+    nationLineupHeadline: (nationName: string) => `Manage ${addArticle(nationName)}`,
+    lineupDetail: 'Pick your own XI',
     journeyHeadline: 'The road to the final',
-    nationJourneyHeadline: (nationName: string) => `Follow ${nationName}`,
-    journeyDetail: 'See who stands in the way',
+    nationJourneyHeadline: (nationName: string) => `Follow ${addArticle(nationName)}`,
+    journeyDetail: 'See who’s next',
   },
 };

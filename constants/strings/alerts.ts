@@ -1,3 +1,5 @@
+import { addArticle } from './teamNames';
+
 export const alertsStrings = {
   sectionTitle: 'Alerts',
   typeLabels: {
@@ -16,7 +18,8 @@ export const alertsStrings = {
   syncFailedTitle: 'Not saved yet',
   syncFailedMessage: 'Your alert choices take effect as soon as Pennant can connect.',
   offerTitle: 'Never miss a goal',
-  offerMessage: (teamName: string) => `Get kick-off and goal alerts when ${teamName} play.`,
+  offerMessage: (teamName: string) =>
+    `Get kick-off and goal alerts when ${addArticle(teamName)} play.`,
   acceptOffer: 'Turn on alerts',
   declineOffer: 'Not now',
   enabledToast: 'Alerts are on. Change them in Settings.',

@@ -1,3 +1,5 @@
+import { addArticle } from './teamNames';
+
 function countMatches(matchCount: number): string {
   return matchCount === 1 ? '1 match' : `${matchCount} matches`;
 }
@@ -9,7 +11,7 @@ export const calendarStrings = {
   sync: 'Sync fixtures',
   syncHint: (teamName: string) => `Every ${teamName} match, with a reminder`,
   eventCount: (matchCount: number) => `${countMatches(matchCount)} in your calendar`,
-  otherTeamSynced: (teamName: string) => `Your calendar still follows ${teamName}`,
+  otherTeamSynced: (teamName: string) => `Your calendar still follows ${addArticle(teamName)}`,
   syncPaused: 'Paused: calendar access is off',
   failed: 'Couldn’t update your calendar. Check that this phone has one you can edit.',
   stop: 'Stop syncing',
@@ -22,7 +24,7 @@ export const calendarStrings = {
   replaceMessage: (syncedTeamName: string, teamName: string) =>
     `Replace the ${syncedTeamName} matches in your calendar with the ${teamName} ones?`,
   replaceConfirm: 'Replace matches',
-  replaceCancel: (syncedTeamName: string) => `Keep ${syncedTeamName}`,
+  replaceCancel: (syncedTeamName: string) => `Keep ${addArticle(syncedTeamName)}`,
   deniedTitle: 'Calendar access is off',
   deniedMessage:
     'To add matches and keep their times right, Pennant needs full access to your calendar. Allow it in your phone’s settings, then try again.',

@@ -1,3 +1,5 @@
+import { addLeadingArticle } from './teamNames';
+
 export const cardStrings = {
   previewTitle: 'Preview',
   share: 'Share image',
@@ -13,7 +15,8 @@ export const cardStrings = {
   penalties: 'Penalties',
   live: (clock: string) => `Live · ${clock}`,
   shootoutTally: (score: string) => `Shoot-out: ${score}`,
-  shootoutResult: (winnerName: string, score: string) => `${winnerName} win ${score} on penalties`,
+  shootoutResult: (winnerName: string, score: string) =>
+    `${addLeadingArticle(winnerName)} win ${score} on penalties`,
   predictionTitle: (score: string) => `I got ${score}`,
   missed: (names: string) => `Missed: ${names}`,
 };

@@ -1,3 +1,5 @@
+import { formatPossessive } from './teamNames';
+
 export const commonStrings = {
   appName: 'Pennant',
   yesterday: 'Yesterday',
@@ -16,7 +18,7 @@ export const commonStrings = {
   crashTitle: 'Something went wrong',
   crashMessage: 'Your nation, settings and lineups are safe.',
   lastUpdated: (time: string) => `Last updated ${time}`,
-  openJourney: (teamName: string) => `${teamName}’s journey`,
+  openJourney: (teamName: string) => `${formatPossessive(teamName)} journey`,
   tabs: {
     Home: 'Home',
     Matches: 'Matches',

@@ -1,3 +1,5 @@
+import { addArticle, addLeadingArticle } from './teamNames';
+
 export const homeStrings = {
   next: 'Next',
   live: 'Live',
@@ -9,7 +11,11 @@ export const homeStrings = {
     hours: (hours: number, minutes: number) => `${hours}h ${minutes}m`,
     minutes: (minutes: number) => `${minutes} min`,
   },
-  margins: { ahead: 'Leading', level: 'Level', behind: 'Behind' },
+  margins: {
+    ahead: (opponentName: string) => `Leading ${addArticle(opponentName)}`,
+    level: (opponentName: string) => `Level with ${addArticle(opponentName)}`,
+    behind: (opponentName: string) => `Trailing ${addArticle(opponentName)}`,
+  },
   waitingLabel: 'Group matches played',
   waitingDetail: 'The eight best third-placed teams go through.',
   undecidedTitle: 'Opponent to be decided',
@@ -18,6 +24,6 @@ export const homeStrings = {
   journeyComplete: 'Journey complete',
   championsTitle: 'Champions',
   overLabel: 'Tournament over',
-  overTitle: (teamName: string) => `${teamName} are champions`,
-  finalWon: (opponentName: string) => `They beat ${opponentName} in the final`,
+  overTitle: (teamName: string) => `${addLeadingArticle(teamName)} are champions`,
+  finalWon: (opponentName: string) => `They beat ${addArticle(opponentName)} in the final`,
 };

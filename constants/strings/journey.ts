@@ -1,3 +1,5 @@
+import { addArticle } from './teamNames';
+
 const WIN_COUNTS = ['One win', 'Two wins', 'Three wins', 'Four wins', 'Five wins'];
 const RANK_WORDS = ['first', 'second', 'third'];
 const ORDINAL_SUFFIXES = ['st', 'nd', 'rd'];
@@ -41,7 +43,7 @@ export const journeyStrings = {
   outIn: (stagePhrase: string) => `Out in ${stagePhrase}`,
   winsFromTitle: (winCount: number) => `${WIN_COUNTS[winCount - 1]} from the title`,
   points: (points: number) => (points === 1 ? '1 pt' : `${points} pts`),
-  wonBy: (teamName: string) => `Won by ${teamName}`,
+  wonBy: (teamName: string) => `Won by ${addArticle(teamName)}`,
   versus: (opponentName: string) => `v ${opponentName}`,
   spokenVersus: (opponentName: string) => `versus ${opponentName}`,
   spokenScore: (goals: number, opponentGoals: number) => `${goals} to ${opponentGoals}`,

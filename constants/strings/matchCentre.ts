@@ -5,7 +5,7 @@ export const matchCentreStrings = {
   notStartedTitle: 'Not started yet',
   notStartedMessage: 'Goals, cards and substitutions appear here from kick-off.',
   postponedTitle: 'This match is postponed',
-  postponedMessage: 'The new kick-off time appears here once it is set.',
+  postponedMessage: 'Check back for the new kick-off time.',
   noStatsTitle: 'No stats yet',
   noStatsMessage: 'Possession, shots, corners and fouls appear once they are reported.',
   kickoff: 'Kick-off',

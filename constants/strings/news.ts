@@ -1,3 +1,5 @@
+import { addArticle } from './teamNames';
+
 export const newsStrings = {
   title: 'News',
   tournament: 'Tournament',
@@ -7,7 +9,8 @@ export const newsStrings = {
   unavailableMessage: 'Stories appear here as soon as they can be loaded.',
   emptyTitle: 'No stories yet',
   emptyMessage: 'Headlines appear here as they are published. Pull to check again.',
-  noNationStories: (teamName: string) => `No stories about ${teamName} in the last two weeks.`,
+  noNationStories: (teamName: string) =>
+    `No stories about ${addArticle(teamName)} in the last two weeks.`,
   showMore: (storyCount: number) => `Show ${storyCount} more`,
   openFailed: 'Couldn’t open that story. Try again.',
   justNow: 'Just now',

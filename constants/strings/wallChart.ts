@@ -1,3 +1,5 @@
+import { addArticle, addLeadingArticle } from './teamNames';
+
 export const wallChartStrings = {
   views: { GROUPS: 'Groups', THIRD_PLACE: 'Third place', KNOCKOUT: 'Knockout' },
   narrowViews: { GROUPS: 'Groups', THIRD_PLACE: 'Thirds', KNOCKOUT: 'Knockout' },
@@ -16,7 +18,7 @@ export const wallChartStrings = {
   zones: { DIRECT: 'Round of 32', THIRD: 'Best eight in third go through' },
   playingNow: 'playing now',
   aheadOnHeadToHead: (teamName: string, otherNames: string[]) =>
-    `${teamName} are ahead of ${otherNames.join(' and ')} on head-to-head`,
+    `${addLeadingArticle(teamName)} are ahead of ${otherNames.map(addArticle).join(' and ')} on head-to-head`,
   thirdPlace: {
     title: 'Third-placed',
     cutLine: 'Top eight go through',

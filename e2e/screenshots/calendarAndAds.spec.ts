@@ -1,14 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { TEAM_IDS } from '@/tests/support/teamIds';
+
 import { expect, test } from '../support/fixtures';
+import { clickButton } from '../support/lineups';
 import { setFakeFields } from '../support/setFakeFields';
-
-const BOSNIA_ID = 6;
-const ARGENTINA_ID = 37;
-
-async function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name }).click();
-}
 
 async function openSettings(page: Page): Promise<void> {
   await clickButton(page, 'Settings');
@@ -18,7 +14,7 @@ async function openSettings(page: Page): Promise<void> {
 }
 
 test('calendar on Home', async ({ openApp, page, captureScreen }) => {
-  await openApp({ teamId: BOSNIA_ID, settings: { trackingConsent: true } });
+  await openApp({ teamId: TEAM_IDS.bosnia, settings: { trackingConsent: true } });
   await clickButton(page, 'Add to calendar');
   await expect(page.getByText(/matches in your calendar/)).toBeVisible();
   await captureScreen('calendar-added');
@@ -31,7 +27,7 @@ test('calendar on Home', async ({ openApp, page, captureScreen }) => {
 });
 
 test('calendar in Settings', async ({ openApp, page, captureScreen }) => {
-  await openApp({ teamId: ARGENTINA_ID });
+  await openApp({ teamId: TEAM_IDS.argentina });
   await openSettings(page);
   await setFakeFields(page, 'calendar', { allowsPermission: false });
   await clickButton(page, /^Sync fixtures/);
@@ -48,7 +44,7 @@ test('calendar in Settings', async ({ openApp, page, captureScreen }) => {
 
 for (const purchaseOutcome of ['PENDING', 'CANCELLED', 'FAILED', 'PURCHASED']) {
   test(`purchase ${purchaseOutcome}`, async ({ openApp, page, captureScreen }) => {
-    await openApp({ teamId: ARGENTINA_ID });
+    await openApp({ teamId: TEAM_IDS.argentina });
     await openSettings(page);
     await setFakeFields(page, 'billing', { purchaseOutcome });
     await clickButton(page, /^Remove ads/);
@@ -57,7 +53,7 @@ for (const purchaseOutcome of ['PENDING', 'CANCELLED', 'FAILED', 'PURCHASED']) {
 }
 
 test('restore, tracking and privacy', async ({ openApp, page, captureScreen }) => {
-  await openApp({ teamId: ARGENTINA_ID });
+  await openApp({ teamId: TEAM_IDS.argentina });
   await openSettings(page);
   await setFakeFields(page, 'tracking', { allowsPermission: false });
   await page.getByRole('switch', { name: 'Allow tracking' }).click();

@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { rootDirectory } from '@/dev/stack/paths';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 import { expect, test } from '../support/fixtures';
 import {
@@ -21,37 +22,37 @@ const OUTPUT_DIRECTORY = path.join(rootDirectory, 'screenshots', 'cards');
 /** Every formation; yellow, white, navy and green nations; the longest names and title. */
 const LINEUP_SEEDS: LineupSeed[] = [
   {
-    teamId: 9,
+    teamId: TEAM_IDS.brazil,
     title: 'My XI v Japan',
     formation: '4-3-3',
     shirtNumbers: [1, 16, 3, 4, 13, 20, 5, 8, 7, 9, 26],
   },
   {
-    teamId: 45,
+    teamId: TEAM_IDS.england,
     title: 'It’s coming home',
     formation: '4-2-3-1',
     shirtNumbers: [1, 3, 6, 2, 24, 4, 8, 18, 10, 7, 9],
   },
   {
-    teamId: 12,
+    teamId: TEAM_IDS.scotland,
     title: 'My XI v Bosnia and Herzegovina',
     formation: '4-4-2',
     shirtNumbers: [1, 3, 13, 5, 2, 7, 4, 19, 17, 10, 20],
   },
   {
-    teamId: 6,
+    teamId: TEAM_IDS.bosnia,
     title: 'WWWWWWWWWWWWWWWWWWWWWWWWWWWWWWWW',
     formation: '3-5-2',
     shirtNumbers: [22, 4, 3, 5, 19, 16, 6, 8, 20, 10, 11],
   },
   {
-    teamId: 1,
+    teamId: TEAM_IDS.mexico,
     title: 'Vamos México',
     formation: '3-4-3',
     shirtNumbers: [1, 5, 4, 3, 23, 24, 6, 2, 16, 9, 11],
   },
   {
-    teamId: 27,
+    teamId: TEAM_IDS.iran,
     title: 'Park the bus',
     formation: '5-3-2',
     shirtNumbers: [1, 26, 13, 4, 18, 7, 6, 14, 20, 9, 10],
@@ -59,10 +60,10 @@ const LINEUP_SEEDS: LineupSeed[] = [
 ];
 
 const RESULTS = [
-  { name: 'ten-goals', teamId: 45, match: /^France 4, England 6/ },
+  { name: 'ten-goals', teamId: TEAM_IDS.england, match: /^France 4, England 6/ },
   { name: 'extra-time', teamId: 25, match: /^Belgium 3, Senegal 2/ },
   { name: 'penalties', teamId: 14, match: /^Germany 1, Paraguay 1/ },
-  { name: 'long-name', teamId: 6, match: /^Switzerland 4, Bosnia/ },
+  { name: 'long-name', teamId: TEAM_IDS.bosnia, match: /^Switzerland 4, Bosnia/ },
   { name: 'seven-goals', teamId: 18, match: /^Germany 7/ },
 ];
 
@@ -92,7 +93,7 @@ test.describe('after the final', () => {
   }
 
   test('lineup card with photos', async ({ openApp, page, captureScreen }) => {
-    await openApp({ teamId: 29 });
+    await openApp({ teamId: TEAM_IDS.spain });
     await openBuilder(page);
     await clickButton(page, /^Use the last XI/);
     await clickButton(page, 'Share');
@@ -115,9 +116,17 @@ test.describe('after the final', () => {
 
   for (const { name, shirtNumbers } of PREDICTIONS) {
     test(`prediction card: ${name} right`, async ({ openApp, page, captureScreen }) => {
-      const lineup = createLineup({ teamId: 45, title: 'XI', formation: '4-2-3-1', shirtNumbers });
+      const lineup = createLineup({
+        teamId: TEAM_IDS.england,
+        title: 'XI',
+        formation: '4-2-3-1',
+        shirtNumbers,
+      });
       const predictions = [{ lineup, matchIndex: 4, deletedAt: null }];
-      await openApp({ teamId: 45, storage: seedLineups({ saved: [lineup], predictions }) });
+      await openApp({
+        teamId: TEAM_IDS.england,
+        storage: seedLineups({ saved: [lineup], predictions }),
+      });
       await openTeamMatch(page, /^Mexico 2, England 3/);
       await page.getByRole('tab', { name: 'Lineups' }).click();
       await clickButton(page, 'Share your score');
@@ -131,7 +140,7 @@ test.describe('with two matches live', () => {
   test.use({ checkpoint: 'two-live-matches' });
 
   test('result card: live', async ({ openApp, page, captureScreen }) => {
-    await openApp({ teamId: 37 });
+    await openApp({ teamId: TEAM_IDS.argentina });
     await openTeamMatch(page, /^Jordan 1/);
     await clickButton(page, 'Share result');
     await captureScreen('card-result-live');

@@ -1,19 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import type { Tournament } from '@/lib/api/types';
+import { TEAM_IDS } from '@/tests/support/teamIds';
+
 import { expect, test } from '../support/fixtures';
 import { blockLiveSocket } from '../support/navigateToApp';
 
-const TEAM_IDS = {
-  bosnia: 6,
-  brazil: 9,
-  scotland: 12,
-  germany: 17,
-  iran: 27,
-  spain: 29,
-  algeria: 38,
-  jordan: 40,
-  england: 45,
-};
 const MINUTES_PER_DAY = 1_440;
 
 type CaptureScreen = (name: string) => Promise<void>;
@@ -83,6 +75,21 @@ test.describe('on the last group matchday', () => {
     await openApp({ teamId: TEAM_IDS.bosnia });
     await captureHomeAndJourney(page, captureScreen, 'long-name');
     await captureWallChart(page, captureScreen, 'long-name');
+  });
+
+  test('a lead on head-to-head', async ({ openApp, page, captureScreen }) => {
+    await page.route('**/api/v1/tournament', async (route) => {
+      const response = await route.fetch();
+      const tournament: Tournament = await response.json();
+      for (const row of tournament.standings) {
+        if (row.group === 'F' && row.rank <= 2) row.officialRank = 3 - row.rank;
+      }
+      await route.fulfill({ response, json: tournament });
+    });
+    await openApp({ teamId: TEAM_IDS.netherlands });
+    await selectTab(page, 'Wall Chart');
+    await expect(page.getByText(/the Netherlands on head-to-head$/)).toBeVisible();
+    await captureScreen('groups-head-to-head');
   });
 
   test('spoiler delay', async ({ openApp, page, captureScreen }) => {

@@ -1,13 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import type { News } from '@/lib/api/types';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 import { expect, test } from '../support/fixtures';
 import { blockLiveSocket } from '../support/navigateToApp';
 
-const BOSNIA_ID = 6;
-const BRAZIL_ID = 9;
-const ENGLAND_ID = 45;
 const NEWS_URL = '**/api/v1/news*';
 
 async function editNews(page: Page, edit: (news: News) => News): Promise<void> {
@@ -23,10 +21,10 @@ async function openNewsTab(page: Page): Promise<void> {
 }
 
 const editedStates: { name: string; teamId: number; edit: (news: News) => News; text: string }[] = [
-  { name: 'news', teamId: BRAZIL_ID, edit: (news) => news, text: 'Brazil' },
+  { name: 'news', teamId: TEAM_IDS.brazil, edit: (news) => news, text: 'Brazil' },
   {
     name: 'news-no-thumbnails',
-    teamId: ENGLAND_ID,
+    teamId: TEAM_IDS.england,
     edit: (news) => ({
       ...news,
       items: news.items
@@ -41,28 +39,28 @@ const editedStates: { name: string; teamId: number; edit: (news: News) => News; 
   },
   {
     name: 'news-no-nation-story',
-    teamId: BOSNIA_ID,
+    teamId: TEAM_IDS.bosnia,
     edit: (news) => ({
       ...news,
-      items: news.items.filter((item) => !item.teamTags.includes(BOSNIA_ID)),
+      items: news.items.filter((item) => !item.teamTags.includes(TEAM_IDS.bosnia)),
     }),
     text: 'No stories about',
   },
   {
     name: 'news-feeds-failed',
-    teamId: BRAZIL_ID,
+    teamId: TEAM_IDS.brazil,
     edit: (news) => ({ ...news, allFeedsFailed: true }),
     text: 'News unavailable',
   },
   {
     name: 'news-unavailable',
-    teamId: BRAZIL_ID,
+    teamId: TEAM_IDS.brazil,
     edit: () => ({ items: [], allFeedsFailed: true }),
     text: 'Try again',
   },
   {
     name: 'news-empty',
-    teamId: BRAZIL_ID,
+    teamId: TEAM_IDS.brazil,
     edit: () => ({ items: [], allFeedsFailed: false }),
     text: 'No stories yet',
   },
@@ -80,7 +78,7 @@ for (const { name, teamId, edit, text } of editedStates) {
 }
 
 test('top-stories', async ({ openApp, page, captureScreen }) => {
-  await openApp({ teamId: BOSNIA_ID, settings: { trackingConsent: true } });
+  await openApp({ teamId: TEAM_IDS.bosnia, settings: { trackingConsent: true } });
   await page
     .getByText(/ ago$/)
     .last()
@@ -89,7 +87,7 @@ test('top-stories', async ({ openApp, page, captureScreen }) => {
 });
 
 test('news-show-more', async ({ openApp, page, captureScreen }) => {
-  await openApp({ teamId: BRAZIL_ID });
+  await openApp({ teamId: TEAM_IDS.brazil });
   await openNewsTab(page);
   await page
     .getByRole('button', { name: /^Show \d+ more$/ })
@@ -99,14 +97,14 @@ test('news-show-more', async ({ openApp, page, captureScreen }) => {
 
 test('news-loading', async ({ openApp, page, captureScreen }) => {
   await page.route(NEWS_URL, () => {});
-  await openApp({ teamId: BRAZIL_ID });
+  await openApp({ teamId: TEAM_IDS.brazil });
   await openNewsTab(page);
   await captureScreen('news-loading');
 });
 
 test('news-offline', async ({ openApp, page, captureScreen }) => {
   await blockLiveSocket(page);
-  await openApp({ teamId: BRAZIL_ID });
+  await openApp({ teamId: TEAM_IDS.brazil });
   await openNewsTab(page);
   await expect(page.getByText(/ ago$/).last()).toBeVisible();
   await page.route('**/api/v1/**', (route) => route.abort());

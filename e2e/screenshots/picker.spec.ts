@@ -1,3 +1,5 @@
+import { TEAM_IDS } from '@/tests/support/teamIds';
+
 import { expect, test } from '../support/fixtures';
 import { blockLiveSocket } from '../support/navigateToApp';
 
@@ -28,10 +30,21 @@ test('first launch with no network', async ({ openApp, page, captureScreen }) =>
 });
 
 test('nation picker in switch mode', async ({ openApp, page, captureScreen }) => {
-  await openApp({ teamId: 45 });
+  await openApp({ teamId: TEAM_IDS.england });
   await page.getByRole('tab', { name: 'Matches' }).click();
   await page.getByRole('button', { name: 'Settings' }).last().click();
   await page.getByRole('button', { name: /Follow another team/ }).click();
   await expect(page.getByText('Still in')).toBeVisible();
   await captureScreen('picker-switch');
+});
+
+test('crash screen', async ({ openApp, page, captureScreen }) => {
+  await openApp({});
+  const searchField = page.getByRole('searchbox');
+  await searchField.waitFor();
+  // The search calls `normalize` while rendering, so the error reaches the error boundary.
+  await page.evaluate(() => Reflect.deleteProperty(String.prototype, 'normalize'));
+  await searchField.fill('Spain');
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await captureScreen('crash');
 });

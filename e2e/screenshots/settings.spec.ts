@@ -2,16 +2,11 @@ import type { Page } from '@playwright/test';
 
 import type { FakePushGateway } from '@/dev/fakes/FakePushGateway';
 import type { PushMessage } from '@/lib/alerts/pushMessage';
+import { TEAM_IDS } from '@/tests/support/teamIds';
 
 import { expect, test } from '../support/fixtures';
 
 type DevelopmentWindow = typeof globalThis & { pennantGateways: { push: FakePushGateway } };
-
-const BOSNIA_ID = 6;
-const BRAZIL_ID = 9;
-const SCOTLAND_ID = 12;
-const ARGENTINA_ID = 37;
-const ENGLAND_ID = 45;
 
 const BANNERS: Record<string, PushMessage> = {
   kickoff: {
@@ -37,7 +32,10 @@ async function openSettings(page: Page) {
 }
 
 test('settings', async ({ openApp, page, captureScreen }) => {
-  await openApp({ teamId: ARGENTINA_ID, settings: { notifyKickoff: true, notifyGoals: true } });
+  await openApp({
+    teamId: TEAM_IDS.argentina,
+    settings: { notifyKickoff: true, notifyGoals: true },
+  });
   await openSettings(page);
   await captureScreen('settings');
 
@@ -50,7 +48,11 @@ test('settings with earlier journeys and a spoiler delay', async ({
   page,
   captureScreen,
 }) => {
-  const follow = { teamId: BOSNIA_ID, history: [SCOTLAND_ID, BRAZIL_ID], followedAt: '2026-06-27' };
+  const follow = {
+    teamId: TEAM_IDS.bosnia,
+    history: [TEAM_IDS.scotland, TEAM_IDS.brazil],
+    followedAt: '2026-06-27',
+  };
   await openApp({ storage: { 'pennant.follow': follow }, settings: { spoilerDelaySeconds: 60 } });
   await openSettings(page);
   await captureScreen('settings-earlier-journeys');
@@ -60,7 +62,7 @@ test('settings with earlier journeys and a spoiler delay', async ({
 });
 
 test('settings with notifications denied', async ({ openApp, page, captureScreen }) => {
-  await openApp({ teamId: ENGLAND_ID, settings: { notifyGoals: true } });
+  await openApp({ teamId: TEAM_IDS.england, settings: { notifyGoals: true } });
   await openSettings(page);
   await page.evaluate(() => {
     const { push } = (globalThis as DevelopmentWindow).pennantGateways;
@@ -80,7 +82,7 @@ test('settings with notifications denied', async ({ openApp, page, captureScreen
 
 test('settings with an unsaved alert', async ({ openApp, page, captureScreen }) => {
   await page.route('**/api/v1/devices', (route) => route.abort());
-  await openApp({ teamId: BRAZIL_ID, settings: { notifyGoals: true } });
+  await openApp({ teamId: TEAM_IDS.brazil, settings: { notifyGoals: true } });
   await openSettings(page);
 
   await page.getByText('Not saved yet').scrollIntoViewIfNeeded();
@@ -88,7 +90,7 @@ test('settings with an unsaved alert', async ({ openApp, page, captureScreen }) 
 });
 
 test('alerts offer', async ({ openApp, page, captureScreen }) => {
-  await openApp({ teamId: BOSNIA_ID });
+  await openApp({ teamId: TEAM_IDS.bosnia });
 
   await page.getByRole('button', { name: 'Turn on alerts' }).scrollIntoViewIfNeeded();
   await captureScreen('alerts-offer');
@@ -97,7 +99,7 @@ test('alerts offer', async ({ openApp, page, captureScreen }) => {
 for (const [name, message] of Object.entries(BANNERS)) {
   test(`${name} banner`, async ({ openApp, page, captureScreen }) => {
     await page.clock.install();
-    await openApp({ teamId: ARGENTINA_ID, settings: { notifyGoals: true } });
+    await openApp({ teamId: TEAM_IDS.argentina, settings: { notifyGoals: true } });
     await page.getByRole('tab', { name: 'Matches' }).click();
     await expect(page.getByText(/^Today/)).toBeVisible();
     // A paused clock keeps the banner from hiding between the two captures.

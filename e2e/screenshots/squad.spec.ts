@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { TEAM_IDS } from '@/tests/support/teamIds';
+
 import { expect, test } from '../support/fixtures';
 import {
   clickButton,
@@ -14,19 +16,19 @@ import { blockLiveSocket } from '../support/navigateToApp';
 const SQUAD_URL = '**/squad';
 
 const brazilTen = createLineup({
-  teamId: 9,
+  teamId: TEAM_IDS.brazil,
   title: 'My XI v Japan',
   formation: '4-3-3',
   shirtNumbers: [1, 16, 3, 4, 13, 20, 5, 8, 7, 9, null],
 });
 const englandEleven = createLineup({
-  teamId: 45,
+  teamId: TEAM_IDS.england,
   title: 'My XI v DR Congo',
   formation: '4-2-3-1',
   shirtNumbers: [1, 3, 6, 2, 24, 4, 8, 11, 10, 7, 9],
 });
 const iranEleven = createLineup({
-  teamId: 27,
+  teamId: TEAM_IDS.iran,
   title: 'Park the bus',
   formation: '5-3-2',
   shirtNumbers: [1, 26, 13, 4, 18, 7, 6, 14, 20, 9, 10],
@@ -52,7 +54,7 @@ async function scrollToTop(page: Page, text: string): Promise<void> {
 test.use({ checkpoint: 'team-eliminated' });
 
 test('Squad and a scorer', async ({ openApp, page, captureScreen }) => {
-  await openApp({ teamId: 29 });
+  await openApp({ teamId: TEAM_IDS.spain });
   await openSquad(page);
   await expect(page.getByText('David Raya')).toBeVisible();
   await captureScreen('squad');
@@ -76,7 +78,7 @@ test('a player without photo, rating or number', async ({ openApp, page, capture
     const missingValues = { photoUrl: null, rating: null, number: null };
     await route.fulfill({ response, json: squad.map((row) => ({ ...row, ...missingValues })) });
   });
-  await openApp({ teamId: 27 });
+  await openApp({ teamId: TEAM_IDS.iran });
   await openSquad(page);
   await captureScreen('squad-no-photos');
   await clickButton(page, /^Amirmohammad Razzaghinia/);
@@ -85,7 +87,7 @@ test('a player without photo, rating or number', async ({ openApp, page, capture
 
 test('Squad loading', async ({ openApp, page, captureScreen }) => {
   await page.route(SQUAD_URL, () => {});
-  await openApp({ teamId: 21 });
+  await openApp({ teamId: TEAM_IDS.netherlands });
   await openSquad(page);
   await captureScreen('squad-loading');
   await clickButton(page, 'Pick your XI');
@@ -94,14 +96,14 @@ test('Squad loading', async ({ openApp, page, captureScreen }) => {
 
 test('Squad failed', async ({ openApp, page, captureScreen }) => {
   await page.route(SQUAD_URL, (route) => route.abort());
-  await openApp({ teamId: 21 });
+  await openApp({ teamId: TEAM_IDS.netherlands });
   await openSquad(page);
   await expect(page.getByText('Can’t load this right now')).toBeVisible();
   await captureScreen('squad-error');
 });
 
 test('Squad offline', async ({ openApp, page, captureScreen }) => {
-  await openApp({ teamId: 45 });
+  await openApp({ teamId: TEAM_IDS.england });
   await openSquad(page);
   await expect(page.getByText('Jordan Pickford')).toBeVisible();
   await blockLiveSocket(page);
@@ -113,7 +115,7 @@ test('Squad offline', async ({ openApp, page, captureScreen }) => {
 });
 
 test('an empty builder', async ({ openApp, page, captureScreen }) => {
-  await openApp({ teamId: 1 });
+  await openApp({ teamId: TEAM_IDS.mexico });
   await openBuilder(page);
   await captureScreen('builder-empty');
   await clickButton(page, /^Use the last XI/);
@@ -123,7 +125,7 @@ test('an empty builder', async ({ openApp, page, captureScreen }) => {
 });
 
 test('ten of eleven', async ({ openApp, page, captureScreen }) => {
-  await openApp({ teamId: 9, storage: seedLineups({ drafts: [brazilTen] }) });
+  await openApp({ teamId: TEAM_IDS.brazil, storage: seedLineups({ drafts: [brazilTen] }) });
   await openBuilder(page);
   await captureScreen('builder-ten');
   await clickButton(page, 'Share');
@@ -136,20 +138,20 @@ test('ten of eleven', async ({ openApp, page, captureScreen }) => {
 });
 
 test('the longest names in a row of five', async ({ openApp, page, captureScreen }) => {
-  await openApp({ teamId: 27, storage: seedLineups({ drafts: [iranEleven] }) });
+  await openApp({ teamId: TEAM_IDS.iran, storage: seedLineups({ drafts: [iranEleven] }) });
   await openBuilder(page);
   await captureScreen('builder-long-names');
 });
 
 test('no saved lineup', async ({ openApp, page, captureScreen }) => {
-  await openApp({ teamId: 9 });
+  await openApp({ teamId: TEAM_IDS.brazil });
   await openBuilder(page);
   await clickButton(page, 'Saved lineups');
   await captureScreen('saved-lineups-empty');
 });
 
 test('saved lineups by team', async ({ openApp, page, captureScreen }) => {
-  await openApp({ teamId: 45, storage: englandStorage });
+  await openApp({ teamId: TEAM_IDS.england, storage: englandStorage });
   await openBuilder(page);
   await captureScreen('builder-prediction');
   await clickButton(page, 'Saved lineups');
@@ -159,7 +161,7 @@ test('saved lineups by team', async ({ openApp, page, captureScreen }) => {
 });
 
 test('lineups with a scored prediction', async ({ openApp, page, captureScreen }) => {
-  await openApp({ teamId: 45, storage: englandStorage });
+  await openApp({ teamId: TEAM_IDS.england, storage: englandStorage });
   await openTeamMatch(page, /^England 2/);
   await page.getByRole('tab', { name: 'Lineups' }).click();
   await scrollToTop(page, 'Timeline');
@@ -175,7 +177,7 @@ for (const [name, storage] of [
   ['match-prediction-pending', englandStorage],
 ] as const) {
   test(name, async ({ openApp, page, captureScreen }) => {
-    await openApp({ teamId: 45, storage });
+    await openApp({ teamId: TEAM_IDS.england, storage });
     await openTeamMatch(page, /^Mexico versus England/);
     await page.getByRole('tab', { name: 'Lineups' }).click();
     await captureScreen(name);
