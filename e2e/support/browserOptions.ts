@@ -7,7 +7,7 @@ const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const PHONE_ASPECT_RATIO = 844 / 390;
 
 function findChromium(): string | undefined {
-  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
   return (
     process.env.CHROMIUM_PATH ??
     CHROMIUM_NAMES.flatMap((name) =>
