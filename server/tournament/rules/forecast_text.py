@@ -17,9 +17,9 @@ OTHER_MATCH_TEMPLATES = {
     frozenset({Outcome.WIN}): "{home} beat {away}",
     frozenset({Outcome.DRAW}): "{home} and {away} draw",
     frozenset({Outcome.LOSS}): "{away} beat {home}",
-    frozenset({Outcome.WIN, Outcome.DRAW}): "{away} don't beat {home}",
-    frozenset({Outcome.LOSS, Outcome.DRAW}): "{home} don't beat {away}",
-    frozenset({Outcome.WIN, Outcome.LOSS}): "{home} and {away} don't draw",
+    frozenset({Outcome.WIN, Outcome.DRAW}): "{away} don’t beat {home}",
+    frozenset({Outcome.LOSS, Outcome.DRAW}): "{home} don’t beat {away}",
+    frozenset({Outcome.WIN, Outcome.LOSS}): "{home} and {away} don’t draw",
 }
 
 

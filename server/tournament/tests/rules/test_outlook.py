@@ -49,7 +49,7 @@ def get_scenario(team_id, outcome, results, other_results=()):
             Verdict.DEPENDS,
             "It depends on tie-breaks and perhaps other groups",
         ),
-        (TWO_LEADERS, A, WIN, Verdict.THROUGH, "Through, and top of the group if B don't beat C"),
+        (TWO_LEADERS, A, WIN, Verdict.THROUGH, "Through, and top of the group if B don’t beat C"),
         (
             TWO_LEADERS,
             A,
@@ -62,7 +62,7 @@ def get_scenario(team_id, outcome, results, other_results=()):
             D,
             WIN,
             Verdict.DEPENDS,
-            "Through if C don't beat B, or if we win by 2 or more. "
+            "Through if C don’t beat B, or if we win by 2 or more. "
             "Otherwise it depends on goal margins and perhaps other groups",
         ),
         (
@@ -78,7 +78,7 @@ def get_scenario(team_id, outcome, results, other_results=()):
             B,
             WIN,
             Verdict.DEPENDS,
-            "Through if D don't beat A. Otherwise third: it then depends on other groups",
+            "Through if D don’t beat A. Otherwise third: it then depends on other groups",
         ),
         (
             LEADER_AND_DRAWS,
@@ -105,7 +105,7 @@ def test_scenario_states_what_the_outcome_means(
             "A 3-0 B, C 0-0 D, A 0-0 C, B 3-1 D",
             A,
             LOSS,
-            "Out if B and C don't draw, or if we lose by 5 or more. Otherwise through",
+            "Out if B and C don’t draw, or if we lose by 5 or more. Otherwise through",
         ),
         (
             "A 3-0 B, C 0-0 D, A 2-1 C, B 3-0 D",
