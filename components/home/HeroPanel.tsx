@@ -79,7 +79,7 @@ export function HeroPanel(props: HeroPanelProps) {
 }
 
 const styles = StyleSheet.create({
-  panel: { marginTop: 4 },
+  panel: { gap: 1, marginTop: 4 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flexShrink: 1 },

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Flag } from '@/components/team/Flag';
 import { Icon } from '@/components/ui/Icon';
@@ -16,6 +16,9 @@ import { formatMatchStatus, formatScore } from '@/lib/match/format';
 import { GoalFlash } from './GoalFlash';
 import { LiveDot } from './LiveDot';
 
+/** A narrower screen has no room for flags beside "Suspended" or "Pens 2 – 2". */
+const MIN_WIDTH_WITH_FLAGS = 360;
+
 interface LiveBarMatchProps {
   match: Match;
   isCelebrating: boolean;
@@ -26,6 +29,7 @@ export function LiveBarMatch({ match: snapshotMatch, isCelebrating, trailing }: 
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const { match, home, away, spokenLabel } = useMatchSummary(snapshotMatch);
+  const hasFlags = useWindowDimensions().width >= MIN_WIDTH_WITH_FLAGS;
   const restingColor = isOffline ? 'textSecondary' : 'textPrimary';
   const color = isCelebrating ? 'textOnTeam' : restingColor;
 
@@ -65,11 +69,11 @@ export function LiveBarMatch({ match: snapshotMatch, isCelebrating, trailing }: 
       <View style={styles.leading}>{renderStatus()}</View>
       <View style={styles.teams}>
         {renderCode(home)}
-        <Flag team={home.team} size={20} />
+        {hasFlags && <Flag team={home.team} size={20} />}
         <Text variant="score" color={color} maxFontSizeMultiplier={1.1}>
           {formatScore(match.homeGoals, match.awayGoals)}
         </Text>
-        <Flag team={away.team} size={20} />
+        {hasFlags && <Flag team={away.team} size={20} />}
         {renderCode(away)}
       </View>
       <View style={styles.trailing}>{trailing}</View>
@@ -97,7 +101,7 @@ const styles = StyleSheet.create({
     gap: 4,
     paddingHorizontal: 14,
   },
-  leading: { flex: 1, minWidth: 62, alignItems: 'flex-start' },
+  leading: { flex: 1, minWidth: 86, alignItems: 'flex-start' },
   status: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 5 },
   clock: { flexShrink: 1 },
   teams: { flexDirection: 'row', alignItems: 'center', gap: 6 },
