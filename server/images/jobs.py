@@ -13,6 +13,7 @@ from images.download import create_image_client, download_image
 from images.errors import ImageRefusedError, ImageUnavailableError
 from images.models import RemoteImage
 from images.resize import ResizedImage, resize_image
+from images.signals import images_stored
 
 logger = logging.getLogger(__name__)
 
@@ -34,6 +35,8 @@ def fetch_pending_images() -> int:
         while time.monotonic() < deadline and (images := _claim_due_images()):
             futures = [executor.submit(_fetch_resized_image, client, image) for image in images]
             stored_count += sum(map(_record_outcome, images, futures))
+    if stored_count:
+        images_stored.send(sender=RemoteImage)
     return stored_count
 
 
