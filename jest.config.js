@@ -29,5 +29,6 @@ module.exports = {
     // lib/ imports nothing from React Native, so its tests run under one preset.
     { ...createProject('android'), testPathIgnorePatterns: ['<rootDir>/tests/lib/'] },
   ],
-  testTimeout: 60_000,
+  // With a cold cache, the first test of a file also transforms the modules that load lazily.
+  testTimeout: 120_000,
 };
