@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { SectionList, StyleSheet } from 'react-native';
 
 import type { RootScreenProps } from '@/app/navigation/routes';
 import { DeleteLineupSheet } from '@/components/lineup/DeleteLineupSheet';
@@ -26,9 +26,11 @@ export function SavedLineupsScreen({ navigation }: RootScreenProps<'SavedLineups
   const [lineupToDelete, setLineupToDelete] = useState<Lineup>();
   const lineups = listLineups(state);
   const teamIds = new Set([followedTeam.id, ...lineups.map((lineup) => lineup.teamId)]);
-  const teams = [...teamIds]
-    .filter((teamId) => lineups.some((lineup) => lineup.teamId === teamId))
-    .flatMap((teamId) => findTeam(teamId) ?? []);
+  const sections = [...teamIds].flatMap((teamId) => {
+    const team = findTeam(teamId);
+    const data = lineups.filter((lineup) => lineup.teamId === teamId);
+    return team && data.length > 0 ? [{ key: team.code, team, data }] : [];
+  });
 
   function openLineup(teamId: number, lineupId: string): void {
     navigation.popTo('LineupBuilder', { teamId, lineupId });
@@ -45,32 +47,32 @@ export function SavedLineupsScreen({ navigation }: RootScreenProps<'SavedLineups
         title={lineupStrings.savedLineups}
         trailing={lineups.length > 0 && <IconButton icon="add" {...newLineupAction} />}
       />
-      <ScrollView contentContainerStyle={styles.content}>
-        {lineups.length === 0 && (
+      <SectionList
+        sections={sections}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={styles.content}
+        renderSectionHeader={({ section: { team } }) => (
+          <SectionHeader title={team.name} trailing={<Flag team={team} size={22} />} />
+        )}
+        renderItem={({ item: lineup, section: { team } }) => (
+          <ThemeProvider team={team}>
+            <SavedLineupCard
+              lineup={lineup}
+              isDraft={state.drafts.includes(lineup)}
+              onOpen={() => openLineup(team.id, lineup.id)}
+              onDelete={() => setLineupToDelete(lineup)}
+            />
+          </ThemeProvider>
+        )}
+        ListEmptyComponent={
           <EmptyState
             icon="shirt-outline"
             title={lineupStrings.noLineupsTitle}
             message={lineupStrings.noLineupsMessage}
             action={newLineupAction}
           />
-        )}
-        {teams.map((team) => (
-          <ThemeProvider key={team.id} team={team}>
-            <SectionHeader title={team.name} trailing={<Flag team={team} size={22} />} />
-            {lineups
-              .filter((lineup) => lineup.teamId === team.id)
-              .map((lineup) => (
-                <SavedLineupCard
-                  key={lineup.id}
-                  lineup={lineup}
-                  isDraft={state.drafts.includes(lineup)}
-                  onOpen={() => openLineup(team.id, lineup.id)}
-                  onDelete={() => setLineupToDelete(lineup)}
-                />
-              ))}
-          </ThemeProvider>
-        ))}
-      </ScrollView>
+        }
+      />
       {lineupToDelete && (
         <DeleteLineupSheet lineup={lineupToDelete} onClose={() => setLineupToDelete(undefined)} />
       )}
