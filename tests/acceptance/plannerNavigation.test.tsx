@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createEnglandBackend, openTeamMatch } from '@/tests/support/lineupBuilder';
-import { press, pressButton, renderApp } from '@/tests/support/renderApp';
+import { pressElement, pressButton, renderApp } from '@/tests/support/renderApp';
 import { TEAM_IDS } from '@/tests/support/teamIds';
 
 it('check 7: a result opens the Match centre, and a team name opens its squad', async () => {
@@ -11,6 +11,6 @@ it('check 7: a result opens the Match centre, and a team name opens its squad', 
   expect(within(screen.getByTestId('scoreboard')).getByText('1 – 2')).toBeOnTheScreen();
 
   await pressButton('Back');
-  await press(screen.getByRole('link', { name: 'Norway squad' }));
+  await pressElement(screen.getByRole('link', { name: 'Norway squad' }));
   expect(screen.getByRole('button', { name: /^Erling Haaland, number 9/ })).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import { FakeTrackingGateway } from '@/dev/fakes/FakeTrackingGateway';
 import {
   advanceTime,
   leaveAndReturn,
-  press,
+  pressElement,
   pressButton,
   renderApp,
 } from '@/tests/support/renderApp';
@@ -48,7 +48,7 @@ describe('banner', () => {
     jest.spyOn(ads, 'loadBanner').mockResolvedValue(banner);
     await startApp({ gateways: { ads } });
 
-    await press(screen.getByRole('link', { name: 'Advertisement. Headline. Detail' }));
+    await pressElement(screen.getByRole('link', { name: 'Advertisement. Headline. Detail' }));
 
     expect(screen.getByRole('heading', { name: 'Brazil’s journey' })).toBeOnTheScreen();
   });
@@ -152,7 +152,7 @@ describe('tracking consent', () => {
     const { gateways } = await startApp();
     await pressButton('Settings');
 
-    await press(getTrackingSwitch());
+    await pressElement(getTrackingSwitch());
 
     expect(gateways.ads.requests.at(-1)).toEqual({ nationName: 'Brazil' });
   });
@@ -161,7 +161,7 @@ describe('tracking consent', () => {
     const { gateways } = await startApp({ settings: { trackingConsent: true } });
     await pressButton('Settings');
 
-    await press(getTrackingSwitch());
+    await pressElement(getTrackingSwitch());
 
     expect(gateways.ads.requests.at(-1)).toEqual({ nationName: null });
   });
@@ -171,7 +171,7 @@ describe('tracking consent', () => {
     gateways.tracking.allowsPermission = false;
     await pressButton('Settings');
 
-    await press(getTrackingSwitch());
+    await pressElement(getTrackingSwitch());
     expect(screen.getByText('Tracking is off for Pennant')).toBeOnTheScreen();
     await pressButton('Not now');
 

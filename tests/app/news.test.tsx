@@ -4,7 +4,13 @@ import { RefreshControl } from 'react-native';
 
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
 import { createNewsItem, listHeadlines } from '@/tests/support/news';
-import { advanceTime, press, pressButton, pressTab, renderApp } from '@/tests/support/renderApp';
+import {
+  advanceTime,
+  pressElement,
+  pressButton,
+  pressTab,
+  renderApp,
+} from '@/tests/support/renderApp';
 import { TEAM_IDS } from '@/tests/support/teamIds';
 
 const UNAVAILABLE_TEXT = 'News unavailable, pull to retry';
@@ -65,7 +71,7 @@ describe('News tab', () => {
   it('opens a story in the in-app browser', async () => {
     const { gateways } = await openNews();
 
-    await press(screen.getByRole('link', { name: /^Brazil win/ }));
+    await pressElement(screen.getByRole('link', { name: /^Brazil win/ }));
 
     expect(gateways.browser.openedUrls).toEqual([brazilStory.url]);
   });
@@ -74,7 +80,7 @@ describe('News tab', () => {
     const { gateways } = await openNews();
     jest.spyOn(gateways.browser, 'openArticle').mockRejectedValue(new Error('No browser'));
 
-    await press(screen.getByRole('link', { name: /^Brazil win/ }));
+    await pressElement(screen.getByRole('link', { name: /^Brazil win/ }));
 
     expect(screen.getByText('Couldn’t open that story. Try again.')).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
 
-import { press, pressButton, pressTab, renderApp } from './renderApp';
+import { pressElement, pressButton, pressTab, renderApp } from './renderApp';
 import { TEAM_IDS } from './teamIds';
 
 export const NEXT_MATCH_ID = 92;
@@ -29,11 +29,11 @@ export async function buildLastEleven() {
 /** Opens one of the followed nation's matches. */
 export async function openTeamMatch(name: RegExp) {
   await pressTab('Matches');
-  await press(screen.getByRole('radio', { name: 'My team' }));
+  await pressElement(screen.getByRole('radio', { name: 'My team' }));
   await pressButton(name);
 }
 
 /** The Match centre has this button twice: in its header and after its content. */
 export async function pressShareResult() {
-  await press(screen.getAllByRole('button', { name: 'Share result' })[0]);
+  await pressElement(screen.getAllByRole('button', { name: 'Share result' })[0]);
 }

@@ -60,21 +60,21 @@ export async function advanceTime(durationMs = 0) {
   }
 }
 
-export async function press(element: Parameters<typeof fireEvent.press>[0]) {
+export async function pressElement(element: Parameters<typeof fireEvent.press>[0]) {
   fireEvent.press(element);
   await advanceTime();
 }
 
 export async function pressButton(name: string | RegExp) {
-  await press(screen.getByRole('button', { name }));
+  await pressElement(screen.getByRole('button', { name }));
 }
 
 export async function pressSwitch(name: string) {
-  await press(screen.getByRole('switch', { name }));
+  await pressElement(screen.getByRole('switch', { name }));
 }
 
 export async function pressTab(name: string) {
-  await press(screen.getByRole('tab', { name }));
+  await pressElement(screen.getByRole('tab', { name }));
 }
 
 export async function setAppState(state: AppStateStatus) {

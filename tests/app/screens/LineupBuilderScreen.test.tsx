@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
 import { buildLastEleven, openBuilder, renderEngland } from '@/tests/support/lineupBuilder';
-import { press, pressButton, pressTab } from '@/tests/support/renderApp';
+import { pressElement, pressButton, pressTab } from '@/tests/support/renderApp';
 import { TEAM_IDS } from '@/tests/support/teamIds';
 
 function queryButton(name: string | RegExp) {
@@ -82,7 +82,7 @@ describe('pitch', () => {
     await renderEngland();
     await buildLastEleven();
 
-    await press(screen.getByRole('radio', { name: '5-3-2' }));
+    await pressElement(screen.getByRole('radio', { name: '5-3-2' }));
 
     expect(screen.getByText('11 / 11')).toBeOnTheScreen();
     expect(listSlotLabels().filter((label) => label.endsWith('in defence'))).toHaveLength(5);

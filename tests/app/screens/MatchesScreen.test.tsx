@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
-import { press, pressTab, renderApp } from '@/tests/support/renderApp';
+import { pressElement, pressTab, renderApp } from '@/tests/support/renderApp';
 import { TEAM_IDS } from '@/tests/support/teamIds';
 
 const MATCH_ROW_NAME = /^(?!Live bar).*(\d, .* \d, | versus )/;
@@ -9,7 +9,7 @@ const MATCH_ROW_NAME = /^(?!Live bar).*(\d, .* \d, | versus )/;
 async function openMatches(checkpoint, filterName?: string | RegExp) {
   await renderApp({ teamId: TEAM_IDS.brazil, backend: createBackendStub({ checkpoint }) });
   await pressTab('Matches');
-  if (filterName) await press(screen.getByRole('radio', { name: filterName }));
+  if (filterName) await pressElement(screen.getByRole('radio', { name: filterName }));
 }
 
 function listRowLabels() {

@@ -1,7 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createEnglandBackend, renderEngland } from '@/tests/support/lineupBuilder';
-import { advanceTime, press, pressButton, pressTab, renderApp } from '@/tests/support/renderApp';
+import {
+  advanceTime,
+  pressElement,
+  pressButton,
+  pressTab,
+  renderApp,
+} from '@/tests/support/renderApp';
 import { TEAM_IDS } from '@/tests/support/teamIds';
 
 const HIDDEN = { includeHiddenElements: true };
@@ -32,8 +38,8 @@ describe('Squad', () => {
   it('keeps the followed nation after another squad is opened', async () => {
     await renderApp({ teamId: TEAM_IDS.brazil, backend: createEnglandBackend() });
     await pressTab('Matches');
-    await press(screen.getByRole('radio', { name: 'My team' }));
-    await press(screen.getByRole('link', { name: 'Norway squad' }));
+    await pressElement(screen.getByRole('radio', { name: 'My team' }));
+    await pressElement(screen.getByRole('link', { name: 'Norway squad' }));
 
     await pressButton('Back');
     await pressTab('Squad');

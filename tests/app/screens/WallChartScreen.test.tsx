@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
 import { createBackendAfterSemiFinals } from '@/tests/support/journeys';
-import { press, pressTab, renderApp } from '@/tests/support/renderApp';
+import { pressElement, pressTab, renderApp } from '@/tests/support/renderApp';
 import { TEAM_IDS } from '@/tests/support/teamIds';
 
 const HELD_TITLE = 'Holding back, so nothing is spoiled';
@@ -56,7 +56,7 @@ describe('Groups', () => {
   it("opens a team's squad", async () => {
     await openWallChart('Groups', { teamId: TEAM_IDS.brazil });
 
-    await press(getGroup('H').getByLabelText(/^1st, Spain/));
+    await pressElement(getGroup('H').getByLabelText(/^1st, Spain/));
 
     expect(screen.getByText('Lamine Yamal')).toBeOnTheScreen();
   });
@@ -118,7 +118,7 @@ describe('Knockout', () => {
   it('shows the placeholder when "As it stands" is off', async () => {
     await openWallChart('Knockout', { teamId: TEAM_IDS.spain });
 
-    await press(screen.getByLabelText('As it stands'));
+    await pressElement(screen.getByLabelText('As it stands'));
 
     expect(screen.getByLabelText(/^Match 84/)).toHaveTextContent(/Spain.*Runner-up of Group J/);
   });
@@ -144,7 +144,7 @@ describe('Knockout', () => {
   it('opens a match in the Match centre', async () => {
     await openWallChart('Knockout', { teamId: TEAM_IDS.brazil });
 
-    await press(screen.getByLabelText(/^Match 76/));
+    await pressElement(screen.getByLabelText(/^Match 76/));
 
     expect(screen.getByTestId('scoreboard')).toHaveTextContent(/Brazil.*Japan/);
   });
