@@ -7,6 +7,7 @@ from alerts.models import AlertScope, Device
 from alerts.outbox import count_pending_alerts, enqueue_alerts
 from alerts.tasks import send_alerts
 from alerts.tests.factories import CORRECTION, GOAL, KICKOFF, DeviceFactory
+from tournament.tests.factories import MatchFactory, TeamFactory
 
 
 def test_alerts_arrive_in_match_order(match, relay):
@@ -35,6 +36,17 @@ def test_my_team_scope_selects_followers_of_either_side(match, relay):
     send_due_alerts()
 
     assert {token for token, _ in relay.deliveries} == {home_follower.token, away_follower.token}
+
+
+def test_follower_of_a_losing_semi_finalist_is_alerted_to_the_third_place_match(db, relay):
+    team = TeamFactory(eliminated=True)
+    third_place_match = MatchFactory(id=103, stage="THIRD", home_team=team)
+    device = DeviceFactory(scope=AlertScope.MY_TEAM, team=team)
+    enqueue_alerts(third_place_match, [KICKOFF])
+
+    send_due_alerts()
+
+    assert relay.list_received_types(device) == ["KICKOFF"]
 
 
 @pytest.mark.parametrize(
