@@ -1080,6 +1080,8 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/PlayerGoal'
+        matchIds:
+          $ref: '#/components/schemas/PlayerMatchIds'
       required:
       - age
       - appearances
@@ -1088,6 +1090,7 @@ components:
       - goalEvents
       - goals
       - id
+      - matchIds
       - name
       - number
       - photoUrl
@@ -1114,6 +1117,32 @@ components:
       - matchId
       - minute
       - type
+    PlayerMatchIds:
+      type: object
+      description: For each total, one match id per occurrence. A client can leave
+        out a live match with it.
+      properties:
+        appearances:
+          type: array
+          items:
+            type: integer
+        assists:
+          type: array
+          items:
+            type: integer
+        yellow:
+          type: array
+          items:
+            type: integer
+        red:
+          type: array
+          items:
+            type: integer
+      required:
+      - appearances
+      - assists
+      - red
+      - yellow
     Position:
       enum:
       - GK

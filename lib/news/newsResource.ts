@@ -9,7 +9,8 @@ import {
   textField,
   timestampField,
 } from '@/lib/api/schemas/fields';
-import type { News } from '@/lib/api/types';
+import type { Match, News, NewsItem } from '@/lib/api/types';
+import { involvesTeam } from '@/lib/match/status';
 import type { Resource } from '@/lib/sync/Resource';
 
 const MAX_AGE_MS = 2 * MINUTE_MS;
@@ -29,6 +30,14 @@ const newsSchema: Schema<News> = object({
   allFeedsFailed: booleanField,
 });
 
+/** An outlet can put the score in the headline of a story that it published before kick-off. */
+function canStoryReveal(story: NewsItem, liveMatch: Match): boolean {
+  return (
+    Date.parse(story.publishedAt) >= Date.parse(liveMatch.kickoffUtc) ||
+    story.teamTags.some((teamId) => involvesTeam(liveMatch, teamId))
+  );
+}
+
 export function createNewsResource(teamId: number): Resource<News> {
   return {
     key: `news/${teamId}`,
@@ -37,10 +46,11 @@ export function createNewsResource(teamId: number): Resource<News> {
       client.GET('/api/v1/news', { params: { query: { teamId } }, signal }),
     maxAgeMs: MAX_AGE_MS,
     canReveal: () => true,
-    conceal: (news, liveMatches) => {
-      const kickoffMs = Math.min(...liveMatches.map(({ kickoffUtc }) => Date.parse(kickoffUtc)));
-      const items = news.items.filter(({ publishedAt }) => Date.parse(publishedAt) < kickoffMs);
-      return { ...news, items };
-    },
+    conceal: (news, liveMatches) => ({
+      ...news,
+      items: news.items.filter(
+        (story) => !liveMatches.some((match) => canStoryReveal(story, match)),
+      ),
+    }),
   };
 }

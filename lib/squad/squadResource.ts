@@ -9,12 +9,15 @@ import {
   nullableTextField,
   textField,
 } from '@/lib/api/schemas/fields';
-import type { Player } from '@/lib/api/types';
+import type { Match, Player } from '@/lib/api/types';
 import { involvesTeam } from '@/lib/match/status';
 import type { Resource } from '@/lib/sync/Resource';
 
 /** Photos arrive without a new tournament version. */
 const MAX_AGE_MS = 60_000;
+
+/** The default keeps a squad readable that was cached without these lists. */
+const matchIdsField = createListField(integerField).default([]);
 
 const squadSchema: Schema<Player[]> = createListField(
   object({
@@ -41,8 +44,31 @@ const squadSchema: Schema<Player[]> = createListField(
         type: createEnumField(['GOAL', 'PENALTY_GOAL']),
       }),
     ),
+    matchIds: object({
+      appearances: matchIdsField,
+      assists: matchIdsField,
+      yellow: matchIdsField,
+      red: matchIdsField,
+    }).required(),
   }),
 );
+
+/** The player's totals as they were before `matches`. */
+function excludeMatches(player: Player, matches: readonly Match[]): Player {
+  const isIncluded = (matchId: number) => !matches.some(({ id }) => id === matchId);
+  const goalEvents = player.goalEvents.filter(({ matchId }) => isIncluded(matchId));
+  return {
+    ...player,
+    goalEvents,
+    goals: goalEvents.length,
+    appearances: player.matchIds.appearances.filter(isIncluded).length,
+    assists: player.matchIds.assists.filter(isIncluded).length,
+    yellow: player.matchIds.yellow.filter(isIncluded).length,
+    red: player.matchIds.red.filter(isIncluded).length,
+    // The match source supplies only the average, so the earlier value is unknown.
+    rating: null,
+  };
+}
 
 export function createSquadResource(teamId: number): Resource<Player[]> {
   return {
@@ -53,12 +79,6 @@ export function createSquadResource(teamId: number): Resource<Player[]> {
     maxAgeMs: MAX_AGE_MS,
     isOutdated: ({ version }, { tournament }) => version < (tournament?.version ?? 0),
     canReveal: (liveMatch) => involvesTeam(liveMatch, teamId),
-    conceal: (squad, liveMatches) =>
-      squad.map((player) => {
-        const goalEvents = player.goalEvents.filter(
-          ({ matchId }) => !liveMatches.some((match) => match.id === matchId),
-        );
-        return { ...player, goalEvents, goals: goalEvents.length };
-      }),
+    conceal: (squad, liveMatches) => squad.map((player) => excludeMatches(player, liveMatches)),
   };
 }

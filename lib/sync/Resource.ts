@@ -25,10 +25,10 @@ export interface Resource<Value> {
   merge?(previous: Value, next: Value): Value;
   /** Whether the server has a newer response than `value`, requested at tournament `version`. */
   isOutdated?(response: { value: Value; version: number }, received: ReceivedState): boolean;
-  /** Whether the response can reveal what happens in this live match. */
-  canReveal?(liveMatch: Match): boolean;
-  /** What may show during the spoiler delay when there is no earlier response. */
-  conceal?(value: Value, liveMatches: readonly Match[]): Value;
+  /** Whether `value` can reveal what happens in `liveMatch`. */
+  canReveal?(liveMatch: Match, value: Value): boolean;
+  /** What may show during the spoiler delay when there is no earlier response, if anything. */
+  conceal?(value: Value, liveMatches: readonly Match[]): Value | undefined;
 }
 
 export interface ReceivedResponse<Value> {

@@ -78,13 +78,15 @@ export class ResponseStore {
 
     const liveMatches = this.getLiveMatches();
     const isDelayed =
-      this.delayQueue.delayMs > 0 && liveMatches.some((match) => resource.canReveal?.(match));
+      this.delayQueue.delayMs > 0 &&
+      liveMatches.some((match) => resource.canReveal?.(match, response.value));
     if (!isDelayed) {
       this.display(resource, response);
       return;
     }
-    if (!entry.displayed && resource.conceal) {
-      entry.displayed = { ...response, value: resource.conceal(response.value, liveMatches) };
+    if (!entry.displayed) {
+      const concealed = resource.conceal?.(response.value, liveMatches);
+      if (concealed) entry.displayed = { ...response, value: concealed };
     }
     entry.held.push(response.value);
     this.delayQueue.enqueue(() => {

@@ -1,7 +1,7 @@
 import { matchDetailSchema } from '@/lib/api/schemas/matchDetail';
 import { liveSchema, tournamentSchema } from '@/lib/api/schemas/tournament';
 import type { Live, Match, MatchDetail, Tournament } from '@/lib/api/types';
-import { isInProgress, selectNewerMatch } from '@/lib/match/status';
+import { hasStarted, isFinished, isInProgress, selectNewerMatch } from '@/lib/match/status';
 
 import type { Resource } from './Resource';
 
@@ -27,6 +27,21 @@ function concealMatch(match: Match): Match {
   };
 }
 
+/** Whether the teams or placeholders of `match` can change with the result of `liveMatch`. */
+function canDecidePairing(liveMatch: Match, match: Match): boolean {
+  return match.stage !== 'GROUP' && match.stage !== liveMatch.stage && !hasStarted(match);
+}
+
+function concealPairing(match: Match): Match {
+  return {
+    ...concealMatch(match),
+    homeTeamId: null,
+    awayTeamId: null,
+    homePlaceholder: null,
+    awayPlaceholder: null,
+  };
+}
+
 export const liveResource: Resource<Live> = {
   key: 'live',
   schema: liveSchema,
@@ -48,7 +63,12 @@ export const tournamentResource: Resource<Tournament> = {
   merge: (previous, next) => (next.version < previous.version ? previous : next),
   isOutdated: ({ value }, { live }) => value.version < (live?.version ?? 0),
   canReveal: () => true,
-  conceal(tournament) {
+  conceal(tournament, liveMatches) {
+    // A result also changes eliminations and pairings, which only the server can derive.
+    const hasHeldResult = tournament.matches.some(
+      (match) => isFinished(match) && findMatch(liveMatches, match.id),
+    );
+    if (hasHeldResult) return undefined;
     const liveGroups = tournament.matches.filter(isInProgress).map((match) => match.group);
     return {
       ...tournament,
@@ -72,7 +92,13 @@ export function createMatchDetailResource(matchId: number): Resource<MatchDetail
       const latest = findMatch(live?.matches, matchId) ?? findMatch(tournament?.matches, matchId);
       return value.match.revision < (latest?.revision ?? 0);
     },
-    canReveal: (liveMatch) => liveMatch.id === matchId,
-    conceal: (detail) => ({ ...detail, match: concealMatch(detail.match), events: [], stats: [] }),
+    canReveal: (liveMatch, { match }) =>
+      liveMatch.id === matchId || canDecidePairing(liveMatch, match),
+    conceal: ({ match, lineups }) => ({
+      match: hasStarted(match) ? concealMatch(match) : concealPairing(match),
+      events: [],
+      stats: [],
+      lineups,
+    }),
   };
 }

@@ -15,7 +15,7 @@ export async function readCachedResponse<Value>(
   resource: Resource<Value>,
 ): Promise<ReceivedResponse<Value> | undefined> {
   const key = KEY_PREFIX + resource.key;
-  const schema = object({ value: resource.schema, receivedAtMs: number().required() }).strict();
+  const schema = object({ value: resource.schema, receivedAtMs: number().required() });
   try {
     const text = await storage.getItem(key);
     // yup cannot infer an object type around a generic field.

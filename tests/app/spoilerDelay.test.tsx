@@ -107,6 +107,21 @@ it("does not reveal a goal in the scorer's squad row", async () => {
   );
 });
 
+it("does not reveal a red card in the player's totals until the delay has passed", async () => {
+  const backend = createBackendStub();
+  const [player] = backend.data.squads[TEAM_IDS.algeria];
+  const matchIds = { ...player.matchIds, red: [69] };
+  backend.data.squads[TEAM_IDS.algeria] = [{ ...player, red: 1, matchIds }];
+  await renderApp({ teamId: TEAM_IDS.algeria, settings, backend });
+  await pressTab('Squad');
+
+  await pressButton(new RegExp(player.name));
+  expect(screen.getByLabelText('Red cards: 0')).toBeOnTheScreen();
+
+  await advanceTime(30_000);
+  expect(screen.getByLabelText('Red cards: 1')).toBeOnTheScreen();
+});
+
 it('reveals the latest with one tap', async () => {
   const app = await renderAppInSyncWithStream();
   await appendGoal(app);

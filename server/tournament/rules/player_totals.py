@@ -22,9 +22,14 @@ class PlayerEvent:
 class PlayerTotals:
     appearance_match_ids: set[int] = field(default_factory=set)
     goal_events: list[PlayerEvent] = field(default_factory=list)
-    assists: int = 0
-    yellow: int = 0
-    red: int = 0
+    # A match id occurs once for each assist or card in that match.
+    assist_match_ids: list[int] = field(default_factory=list)
+    yellow_match_ids: list[int] = field(default_factory=list)
+    red_match_ids: list[int] = field(default_factory=list)
+
+    @property
+    def sorted_appearance_match_ids(self) -> list[int]:
+        return sorted(self.appearance_match_ids)
 
     @property
     def appearances(self) -> int:
@@ -33,6 +38,18 @@ class PlayerTotals:
     @property
     def goals(self) -> int:
         return len(self.goal_events)
+
+    @property
+    def assists(self) -> int:
+        return len(self.assist_match_ids)
+
+    @property
+    def yellow(self) -> int:
+        return len(self.yellow_match_ids)
+
+    @property
+    def red(self) -> int:
+        return len(self.red_match_ids)
 
 
 def calculate_player_totals(
@@ -50,13 +67,13 @@ def calculate_player_totals(
                 if on_pitch_id is not None:
                     totals[on_pitch_id].appearance_match_ids.add(event.match_id)
         if event.type in SCORING_EVENT_TYPES and event.assist_player_id is not None:
-            totals[event.assist_player_id].assists += 1
+            totals[event.assist_player_id].assist_match_ids.append(event.match_id)
         if event.player_id is None:
             continue
         if event.type in SCORING_EVENT_TYPES:
             totals[event.player_id].goal_events.append(event)
         elif event.type == "YELLOW":
-            totals[event.player_id].yellow += 1
+            totals[event.player_id].yellow_match_ids.append(event.match_id)
         elif event.type == "RED":
-            totals[event.player_id].red += 1
+            totals[event.player_id].red_match_ids.append(event.match_id)
     return totals

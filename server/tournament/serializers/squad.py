@@ -3,7 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from tournament.models import EventType, Position
-from tournament.rules.player_totals import PlayerEvent
+from tournament.rules.player_totals import PlayerEvent, PlayerTotals
 
 
 class PlayerGoalSerializer(serializers.Serializer[PlayerEvent]):
@@ -11,6 +11,17 @@ class PlayerGoalSerializer(serializers.Serializer[PlayerEvent]):
     minute = serializers.IntegerField()
     extra = serializers.IntegerField(allow_null=True)
     type = serializers.ChoiceField(EventType.choices)
+
+
+class PlayerMatchIdsSerializer(serializers.Serializer[PlayerTotals]):
+    """For each total, one match id per occurrence. A client can leave out a live match with it."""
+
+    appearances = serializers.ListField(
+        source="sorted_appearance_match_ids", child=serializers.IntegerField()
+    )
+    assists = serializers.ListField(source="assist_match_ids", child=serializers.IntegerField())
+    yellow = serializers.ListField(source="yellow_match_ids", child=serializers.IntegerField())
+    red = serializers.ListField(source="red_match_ids", child=serializers.IntegerField())
 
 
 class PlayerSerializer(serializers.Serializer[Any]):
@@ -32,3 +43,4 @@ class PlayerSerializer(serializers.Serializer[Any]):
     yellow = serializers.IntegerField(source="totals.yellow")
     red = serializers.IntegerField(source="totals.red")
     goalEvents = PlayerGoalSerializer(source="totals.goal_events", many=True)
+    matchIds = PlayerMatchIdsSerializer(source="totals")

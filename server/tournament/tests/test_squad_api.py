@@ -58,6 +58,24 @@ def test_goal_is_listed_with_its_match_and_minute(get_squad, player):
     ]
 
 
+@pytest.mark.parametrize(
+    ("total_name", "event_type", "role", "expected_count"),
+    [
+        ("appearances", EventType.SUB, "player_id", 1),
+        ("assists", EventType.GOAL, "assist_player_id", 2),
+        ("yellow", EventType.YELLOW, "player_id", 2),
+        ("red", EventType.RED, "player_id", 2),
+    ],
+)
+def test_total_lists_one_match_id_per_occurrence(
+    get_squad, player, total_name, event_type, role, expected_count
+):
+    match = MatchFactory(home_team=player.team)
+    MatchEventFactory.create_batch(2, match=match, type=event_type, **{role: player.id})
+
+    assert get_squad()[0]["matchIds"][total_name] == [match.id] * expected_count
+
+
 def test_cancelled_goal_is_not_counted(get_squad, player):
     MatchEventFactory(match__home_team=player.team, player_id=player.id, is_cancelled=True)
 

@@ -118,6 +118,33 @@ describe('with a spoiler delay and a live match', () => {
     expect(store.getDisplayed(resource)?.value.events).toHaveLength(1);
   });
 
+  it('conceals the pairing of a later round, which the live match can decide', async () => {
+    const resource = createMatchDetailResource(91);
+    const match = createMatch({ id: 91, stage: 'R16', awayPlaceholder: 'Brazil or Norway' });
+
+    await store.receive(resource, createDetail(match));
+
+    expect(store.getDisplayed(resource)?.value.match).toMatchObject({
+      homeTeamId: null,
+      awayTeamId: null,
+      awayPlaceholder: null,
+    });
+  });
+
+  it('does not hold back a fixture of the same round', async () => {
+    const resource = createMatchDetailResource(77);
+    const match = createMatch({ id: 77, stage: 'R32' });
+
+    await store.receive(resource, createDetail(match));
+
+    expect(store.getDisplayed(resource)?.value.match).toEqual(match);
+  });
+
+  it('shows no first snapshot that has the result of the live match', async () => {
+    await store.receive(tournamentResource, loadRecording('after-final').tournament);
+    expect(store.getDisplayed(tournamentResource)).toBeUndefined();
+  });
+
   it('releases what it holds when the delay is turned off', async () => {
     await store.receive(liveResource, createLive(1));
     store.delayQueue.setDelay(0);
