@@ -8,6 +8,7 @@ import { PILL_RADIUS, WHITE } from '@/constants/tokens';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import type { Player } from '@/lib/api/types';
 import { fitFontSize } from '@/lib/cards/fitFontSize';
+import { wrapName } from '@/lib/lineup/wrapName';
 import { getInitials, getShortName } from '@/lib/squad/players';
 
 import { Shirt } from './Shirt';
@@ -24,7 +25,7 @@ interface PlayerMarkerProps {
   width: number;
   scale?: number;
   hasPhoto?: boolean;
-  /** Below it a name is truncated. A card passes 0, since an image can be enlarged. */
+  /** A name that would be smaller takes two lines. A card passes 0, since an image can be enlarged. */
   minFontSize?: number;
   /** Badges, which position themselves on the figure. */
   children?: ReactNode;
@@ -35,7 +36,9 @@ export function PlayerMarker(props: PlayerMarkerProps) {
   const name = getShortName(player);
   const mark = player ? String(player.number ?? getInitials(player.name)) : '';
   const textWidth = width - 4 * scale;
-  const fontSize = Math.max(minFontSize, fitFontSize(name, textWidth, LABEL_FONT_SIZE * scale));
+  const oneLineFontSize = fitFontSize(name, textWidth, LABEL_FONT_SIZE * scale);
+  const isWrapped = oneLineFontSize < minFontSize;
+  const fontSize = isWrapped ? minFontSize : oneLineFontSize;
   // A long name gives up the label's padding before it gives up font size.
   const hasRoom = fitFontSize(name, textWidth - 2 * LABEL_PADDING * scale, fontSize) === fontSize;
 
@@ -53,7 +56,7 @@ export function PlayerMarker(props: PlayerMarkerProps) {
         style={[
           styles.label,
           {
-            height: LABEL_HEIGHT * scale,
+            minHeight: LABEL_HEIGHT * scale,
             paddingHorizontal: (hasRoom ? LABEL_PADDING : 1.5) * scale,
             borderRadius: 6 * scale,
           },
@@ -62,10 +65,11 @@ export function PlayerMarker(props: PlayerMarkerProps) {
         <Text
           variant="figure"
           allowFontScaling={false}
-          numberOfLines={1}
+          numberOfLines={isWrapped ? 2 : 1}
+          isCentered
           style={[styles.name, { fontSize, lineHeight: fontSize * 1.3 }]}
         >
-          {name}
+          {isWrapped ? wrapName(name) : name}
         </Text>
       </View>
     </View>
