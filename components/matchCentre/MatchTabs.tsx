@@ -42,7 +42,7 @@ export function MatchTabs({ match, detailState }: MatchTabsProps) {
   return (
     <>
       <SegmentedControl options={TAB_OPTIONS} selectedValue={tab} onChange={setTab} />
-      <FreshnessNotice resource={detailState} />
+      <FreshnessNotice resource={detailState.data && detailState} />
       {renderTab()}
     </>
   );

@@ -14,3 +14,13 @@ it('shows the score in the header once the scoreboard has scrolled away', async 
 
   expect(screen.getByTestId('compact-score')).toHaveTextContent("JOR0 – 127'ARG");
 });
+
+it('dates the cached score when it opens offline with no cached timeline', async () => {
+  const { backend, restartApp } = await renderApp({ teamId: TEAM_IDS.brazil });
+  backend.setFault('offline');
+  await restartApp();
+
+  await pressButton(/^Offline: /);
+
+  expect(screen.getByText('Last updated 03:26')).toBeOnTheScreen();
+});
