@@ -78,6 +78,9 @@ export function SheetPitch({ team, sheet, events }: TeamSheetProps) {
         renderSlot={renderSlot}
         style={{ height: rowSizes.length * ROW_HEIGHT + 16 }}
       />
+      <Text variant="micro" color="textSecondary" isCentered style={styles.footnote}>
+        {lineupStrings.approximatePositions}
+      </Text>
     </View>
   );
 }
@@ -130,4 +133,5 @@ const styles = StyleSheet.create({
     paddingBottom: 10,
   },
   names: { flex: 1 },
+  footnote: { marginTop: 6 },
 });

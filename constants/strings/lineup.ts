@@ -67,6 +67,7 @@ export const lineupStrings = {
   lineupsPending: 'Lineups usually appear about an hour before kick-off',
   lineupsMissing: 'Lineups aren’t available for this match',
   bench: (teamName: string) => `${teamName} bench`,
+  approximatePositions: 'Positions on the pitch are approximate',
   captain: (name: string) => `Captain: ${name}`,
   substitutedOn: (minute: string) => `came on ${minute}`,
   marks: { goal: 'scored', yellow: 'booked', red: 'sent off', substituted: 'substituted' },
