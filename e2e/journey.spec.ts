@@ -1,9 +1,20 @@
+import type { Page } from '@playwright/test';
+
 import { expect, test } from './support/fixtures';
 
+const MEXICO_ID = 1;
 const SCOTLAND_ID = 12;
 const SPAIN_ID = 29;
 const ALGERIA_ID = 38;
 const ENGLAND_ID = 45;
+
+/** The distance from the top of the list to the top of the group's table. */
+async function measureTableOffset(page: Page, group: string): Promise<number> {
+  const listBox = await page.getByTestId('group-list').boundingBox();
+  const tableBox = await page.getByTestId(`group-${group}`).boundingBox();
+  if (!listBox || !tableBox) throw new Error(`The table of group ${group} is not displayed`);
+  return Math.round(tableBox.y - listBox.y);
+}
 
 test('the banner switches team, and the earlier journey stays viewable', async ({
   openApp,
@@ -29,6 +40,36 @@ test("the Wall Chart opens at the followed team's group and match", async ({ ope
 
   await page.getByRole('tab', { name: 'Knockout' }).click();
   await expect(page.getByRole('button', { name: /^Match 80/ })).toBeInViewport();
+});
+
+for (const [group, teamId] of Object.entries({ A: MEXICO_ID, H: SPAIN_ID })) {
+  test(`the Wall Chart opens with group ${group} at the top`, async ({ openApp, page }) => {
+    await openApp({ teamId });
+
+    await page.getByRole('tab', { name: 'Wall Chart' }).click();
+
+    await expect.poll(() => measureTableOffset(page, group)).toBe(0);
+  });
+}
+
+test('the index bar jumps to the top of a table', async ({ openApp, page }) => {
+  await openApp({ teamId: MEXICO_ID });
+  await page.getByRole('tab', { name: 'Wall Chart' }).click();
+
+  await page.getByRole('tab', { name: 'Group G' }).click();
+
+  await expect.poll(() => measureTableOffset(page, 'G')).toBe(0);
+});
+
+test('scrolling the tables selects the group at the top', async ({ openApp, page }) => {
+  await openApp({ teamId: SPAIN_ID });
+  await page.getByRole('tab', { name: 'Wall Chart' }).click();
+  await expect.poll(() => measureTableOffset(page, 'H')).toBe(0);
+
+  await page.getByTestId('group-H').hover();
+  await page.mouse.wheel(0, await measureTableOffset(page, 'F'));
+
+  await expect(page.getByRole('tab', { name: 'Group F', selected: true })).toBeVisible();
 });
 
 test('panning the bracket selects the next round', async ({ openApp, page }) => {

@@ -1,10 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { HeldBackState } from '@/components/live/FreshnessNotice';
 import { Card, Divider } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { ChartText } from '@/components/wallChart/ChartText';
 import { matchStrings } from '@/constants/strings/match';
 import { wallChartStrings } from '@/constants/strings/wallChart';
 import { useTournament } from '@/contexts/TournamentContext';
@@ -16,8 +15,10 @@ import {
   listHeadToHeadLeads,
 } from '@/lib/wallChart/standings';
 
+import { HeldBackRows } from './HeldBackRows';
 import { StandingRow } from './StandingRow';
 import { TableHeader } from './TableHeader';
+import { useTableMetrics } from './useTableMetrics';
 
 const RANK_WIDTH = 12;
 const COLUMNS: readonly ColumnKey[] = [
@@ -39,7 +40,7 @@ export const GroupTable = memo(function GroupTable({ group }: { group: string })
   return (
     <Card testID={`group-${group}`}>
       <TableHeader title={matchStrings.groupName(group)} columns={isHeldBack ? [] : COLUMNS} />
-      {isHeldBack && <HeldBackState />}
+      {isHeldBack && <HeldBackRows />}
       {rows.map((row) => (
         <StandingRow
           key={row.teamId}
@@ -59,21 +60,27 @@ export const GroupTable = memo(function GroupTable({ group }: { group: string })
 
 function HeadToHeadNote({ teamId, trailingTeamIds }: HeadToHeadLead) {
   const { findTeam } = useTournament();
+  const { noteHeight, noteLineCount } = useTableMetrics();
   const getName = (id: number) => findTeam(id)?.name ?? '';
   return (
-    <>
+    <View style={{ height: noteHeight }}>
       <Divider />
       <View style={styles.note}>
         <Icon name="swap-vertical" size={16} color="textSecondary" />
-        <Text variant="caption" color="textSecondary" style={styles.noteText}>
+        <ChartText
+          numberOfLines={noteLineCount}
+          variant="caption"
+          color="textSecondary"
+          style={styles.noteText}
+        >
           {wallChartStrings.aheadOnHeadToHead(getName(teamId), trailingTeamIds.map(getName))}
-        </Text>
+        </ChartText>
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { flexDirection: 'row', alignItems: 'center', gap: 8, padding: 12 },
+  note: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 12 },
   noteText: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { type NativeScrollEvent, ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, type NativeScrollEvent, StyleSheet, View } from 'react-native';
 
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { IndexBar } from '@/components/wallChart/IndexBar';
@@ -7,43 +7,52 @@ import { matchStrings } from '@/constants/strings/match';
 import { SCREEN_MARGIN } from '@/constants/tokens';
 import { useTournament } from '@/contexts/TournamentContext';
 import { listGroupNames } from '@/lib/wallChart/standings';
+import { listTableFrames, type TableFrame } from '@/lib/wallChart/tableLayout';
 
 import { GroupTable } from './GroupTable';
 import { TableLegend } from './TableLegend';
+import { useTableMetrics } from './useTableMetrics';
 
 /** A table becomes the selected one when its top is this close to the top of the list. */
 const SELECTION_DISTANCE = 100;
+/** Fills the tallest phone. */
+const INITIAL_TABLE_COUNT = 3;
 
 /** The twelve tables, opened at `followedGroup`. */
 export function GroupsView({ followedGroup }: { followedGroup: string }) {
-  const groups = listGroupNames(useTournament().teams);
+  const { teams, standings } = useTournament();
+  const metrics = useTableMetrics();
+  const groups = listGroupNames(teams);
+  const frames = listTableFrames({ groups, standings, legendGroup: followedGroup, metrics });
   const followedIndex = groups.indexOf(followedGroup);
   const [selectedIndex, setSelectedIndex] = useState(followedIndex);
-  const scrollRef = useRef<ScrollView>(null);
-  const tableOffsets = useRef<number[]>([]);
+  const listRef = useRef<FlatList<TableFrame>>(null);
 
   function scrollToTable(index: number): void {
     setSelectedIndex(index);
-    scrollRef.current?.scrollTo({ y: tableOffsets.current[index], animated: false });
-  }
-
-  function recordOffset(index: number, offset: number): void {
-    const isFirstLayout = tableOffsets.current[index] === undefined;
-    tableOffsets.current[index] = offset;
-    if (isFirstLayout && index === followedIndex) scrollToTable(index);
+    listRef.current?.scrollToIndex({ index, animated: false });
   }
 
   function selectVisibleTable({
     contentOffset,
     contentSize,
     layoutMeasurement,
-  }: NativeScrollEvent) {
+  }: NativeScrollEvent): void {
     const selectionOffset = contentOffset.y + SELECTION_DISTANCE;
-    const passedCount = tableOffsets.current.filter((offset) => offset <= selectionOffset).length;
+    const passedCount = frames.filter(({ offset }) => offset <= selectionOffset).length;
     const topIndex = Math.max(passedCount - 1, 0);
     // The last tables cannot scroll to the top, so a jump to one of them keeps its selection.
     const isAtEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - 1;
     setSelectedIndex((index) => (isAtEnd ? Math.max(index, topIndex) : topIndex));
+  }
+
+  function renderTable({ item: { group, length } }: { item: TableFrame }) {
+    return (
+      <View style={[styles.table, { height: length }]}>
+        <GroupTable group={group} />
+        {group === followedGroup && <TableLegend zones={['DIRECT', 'THIRD']} />}
+      </View>
+    );
   }
 
   return (
@@ -56,27 +65,27 @@ export function GroupsView({ followedGroup }: { followedGroup: string }) {
         selectedIndex={selectedIndex}
         onSelect={scrollToTable}
       />
-      <ScrollView
-        ref={scrollRef}
+      <FlatList
+        ref={listRef}
+        testID="group-list"
+        data={frames}
+        renderItem={renderTable}
+        keyExtractor={({ group }) => group}
+        getItemLayout={(_, index) => ({
+          index,
+          offset: frames[index]?.offset ?? 0,
+          length: frames[index]?.length ?? 0,
+        })}
+        initialScrollIndex={followedIndex}
+        initialNumToRender={INITIAL_TABLE_COUNT}
+        // The default window spans all tables. They mount in small batches, and then stay mounted.
+        maxToRenderPerBatch={2}
         onScroll={({ nativeEvent }) => selectVisibleTable(nativeEvent)}
-        scrollEventThrottle={50}
+        scrollEventThrottle={16}
         refreshControl={<PullToRefresh />}
-      >
-        {groups.map((group, index) => (
-          <View
-            key={group}
-            onLayout={({ nativeEvent }) => recordOffset(index, nativeEvent.layout.y)}
-            style={styles.table}
-          >
-            <GroupTable group={group} />
-            {index === followedIndex && <TableLegend zones={['DIRECT', 'THIRD']} />}
-          </View>
-        ))}
-      </ScrollView>
+      />
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  table: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
-});
+const styles = StyleSheet.create({ table: { paddingHorizontal: SCREEN_MARGIN } });

@@ -21,6 +21,7 @@ import { type ColumnKey, formatCell, type Zone } from '@/lib/wallChart/standings
 import { QualificationMark } from './QualificationMark';
 import { TableCells } from './TableCells';
 import { ZONE_COLORS } from './TableLegend';
+import { useTableMetrics } from './useTableMetrics';
 
 interface StandingRowProps {
   row: Standing;
@@ -47,6 +48,7 @@ export function StandingRow(props: StandingRowProps) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { scale, density } = useChartLayout();
+  const { rowHeight } = useTableMetrics();
   const isFollowed = useFollowedTeam().id === row.teamId;
   const team = useTournament().findTeam(row.teamId);
   if (!team) return null;
@@ -60,6 +62,7 @@ export function StandingRow(props: StandingRowProps) {
       pressedScale={1}
       style={[
         styles.row,
+        { height: rowHeight },
         !isStacked && styles.inline,
         isFollowed && { backgroundColor: colors.teamTint },
       ]}
@@ -82,10 +85,12 @@ export function StandingRow(props: StandingRowProps) {
             </View>
           )}
         </View>
-        <View style={styles.texts}>
+        <View style={[styles.texts, isStacked && styles.stackedTexts]}>
           <ChartText
             variant={density === 'compact' ? 'captionStrong' : 'bodyStrong'}
             color={team.qualification === 'OUT' ? 'textSecondary' : 'textPrimary'}
+            numberOfLines={isStacked || row.isLive ? 1 : 2}
+            style={styles.name}
           >
             {team.name}
           </ChartText>
@@ -116,12 +121,14 @@ function LiveScore({ teamId }: { teamId: number }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 46, paddingHorizontal: 8, paddingVertical: 4 },
+  row: { justifyContent: 'center', paddingHorizontal: 8 },
   inline: { flexDirection: 'row', alignItems: 'center' },
   zone: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 3 },
   team: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   inlineTeam: { flex: 1 },
   mark: { position: 'absolute', right: -5, bottom: -5 },
   texts: { flex: 1, marginLeft: 4 },
+  stackedTexts: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  name: { flexShrink: 1 },
   liveScore: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ColorToken, Text } from '@/components/ui/Text';
+import type { ColorToken } from '@/components/ui/Text';
+import { ChartText } from '@/components/wallChart/ChartText';
 import { wallChartStrings } from '@/constants/strings/wallChart';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Zone } from '@/lib/wallChart/standings';
@@ -13,16 +14,20 @@ export const ZONE_COLORS: Record<Zone, ColorToken> = {
   THIRD: 'statusWarning',
 };
 
+/** One line per zone. */
 export function TableLegend({ zones }: { zones: readonly Zone[] }) {
   const { colors } = useTheme();
+  const sectionStyle = zones.length > 1 ? styles.column : styles.row;
   return (
     <View aria-hidden style={styles.legend}>
-      {zones.map((zone) => (
-        <LegendItem key={zone} label={wallChartStrings.zones[zone]}>
-          <View style={[styles.swatch, { backgroundColor: colors[ZONE_COLORS[zone]] }]} />
-        </LegendItem>
-      ))}
-      <View style={styles.marks}>
+      <View style={sectionStyle}>
+        {zones.map((zone) => (
+          <LegendItem key={zone} label={wallChartStrings.zones[zone]}>
+            <View style={[styles.swatch, { backgroundColor: colors[ZONE_COLORS[zone]] }]} />
+          </LegendItem>
+        ))}
+      </View>
+      <View style={sectionStyle}>
         {(['THROUGH', 'OUT'] as const).map((qualification) => (
           <LegendItem key={qualification} label={wallChartStrings.qualifications[qualification]}>
             <QualificationMark qualification={qualification} />
@@ -37,9 +42,9 @@ function LegendItem({ label, children }: { label: string; children: ReactNode })
   return (
     <View style={styles.item}>
       {children}
-      <Text variant="micro" color="textSecondary">
+      <ChartText numberOfLines={1} variant="micro" color="textSecondary">
         {label}
-      </Text>
+      </ChartText>
     </View>
   );
 }
@@ -47,12 +52,12 @@ function LegendItem({ label, children }: { label: string; children: ReactNode })
 const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 10,
-    rowGap: 4,
+    justifyContent: 'space-between',
     paddingTop: 10,
+    paddingHorizontal: 4,
   },
-  marks: { flexDirection: 'row', gap: 10 },
+  column: { gap: 4 },
+  row: { flexDirection: 'row', gap: 10 },
   item: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   swatch: { width: 3, height: 12, borderRadius: 2 },
 });

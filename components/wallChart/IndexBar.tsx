@@ -22,6 +22,7 @@ export function IndexBar({ items, selectedIndex, onSelect }: IndexBarProps) {
   const { width } = useWindowDimensions();
   const isMotionReduced = useIsMotionReduced();
   const scrollRef = useRef<ScrollView>(null);
+  const isPositioned = useRef(false);
   const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
   const barWidth = width - 2 * SCREEN_MARGIN;
   const visibleCount = Math.min(Math.floor(barWidth / MIN_TOUCH_SIZE), items.length);
@@ -31,8 +32,14 @@ export function IndexBar({ items, selectedIndex, onSelect }: IndexBarProps) {
   const offset = Math.min(centeringIndex, hiddenCount) * itemWidth;
 
   useEffect(() => {
+    if (!isPositioned.current) return;
     scrollRef.current?.scrollTo({ x: offset, animated: !isMotionReduced });
   }, [offset, isMotionReduced]);
+
+  function jumpToOffset(): void {
+    isPositioned.current = true;
+    scrollRef.current?.scrollTo({ x: offset, animated: false });
+  }
 
   function selectItem(index: number): void {
     void selectionAsync();
@@ -46,7 +53,7 @@ export function IndexBar({ items, selectedIndex, onSelect }: IndexBarProps) {
         ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
-        onContentSizeChange={() => scrollRef.current?.scrollTo({ x: offset, animated: false })}
+        onContentSizeChange={jumpToOffset}
         snapToInterval={itemWidth}
         onScroll={({ nativeEvent }) =>
           setFirstVisibleIndex(Math.round(nativeEvent.contentOffset.x / itemWidth))

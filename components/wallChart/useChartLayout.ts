@@ -1,16 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 
+import type { ChartLayout } from '@/lib/wallChart/tableLayout';
+
 export const MAX_CHART_FONT_SCALE = 1.3;
 /** Screen widths per unit of font scale. */
 const MIN_REGULAR_WIDTH = 375;
 const MIN_COMPACT_WIDTH = 295;
-
-export interface ChartLayout {
-  /** The font scale that tables and bracket cards follow. */
-  scale: number;
-  /** Compact has smaller names. Narrow has no room for a name beside its figures. */
-  density: 'regular' | 'compact' | 'narrow';
-}
 
 export function useChartLayout(): ChartLayout {
   const { width, fontScale } = useWindowDimensions();

@@ -90,6 +90,9 @@ test.describe('on the last group matchday', () => {
     await selectTab(page, 'Wall Chart');
     await expect(page.getByText(/the Netherlands on head-to-head$/)).toBeVisible();
     await captureScreen('groups-head-to-head');
+    await page.getByTestId('group-F').hover();
+    await page.mouse.wheel(0, 200);
+    await captureScreen('groups-legend');
   });
 
   test('spoiler delay', async ({ openApp, page, captureScreen }) => {

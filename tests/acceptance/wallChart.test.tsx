@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
 import { createTheme } from '@/lib/theme/createTheme';
+import { scrollGroupList } from '@/tests/support/groupTables';
 import { pressTab, renderApp } from '@/tests/support/renderApp';
 import { TEAM_IDS } from '@/tests/support/teamIds';
 
@@ -10,6 +11,7 @@ async function openWallChart() {
   backend.data.tournament.standings.reverse();
   await renderApp({ teamId: TEAM_IDS.brazil, backend, settings: { theme: 'DARK' } });
   await pressTab('Wall Chart');
+  await scrollGroupList(0);
   return backend.data.tournament;
 }
 

@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
+import { scrollGroupList } from '@/tests/support/groupTables';
 import { createBackendAfterSemiFinals } from '@/tests/support/journeys';
 import { pressElement, pressTab, renderApp } from '@/tests/support/renderApp';
 import { TEAM_IDS } from '@/tests/support/teamIds';
@@ -24,6 +25,28 @@ describe('Groups', () => {
     expect(screen.getByRole('tab', { name: 'Group H' })).toBeSelected();
   });
 
+  it.each([
+    ['mexico', ['Group A', 'Group B', 'Group C']],
+    ['spain', ['Group H', 'Group I', 'Group J']],
+    ['england', ['Group L']],
+  ] as const)(
+    'renders only the opening tables at first for %s',
+    async (teamKey, expectedTitles) => {
+      await openWallChart('Groups', { teamId: TEAM_IDS[teamKey] });
+
+      const headings = within(screen.getByTestId('group-list')).getAllByRole('heading');
+      expect(headings.map((heading) => heading.props.children)).toEqual(expectedTitles);
+    },
+  );
+
+  it('selects the group that is scrolled to the top', async () => {
+    await openWallChart('Groups', { teamId: TEAM_IDS.spain });
+
+    await scrollGroupList(0);
+
+    expect(screen.getByRole('tab', { name: 'Group A' })).toBeSelected();
+  });
+
   it('reads a row as one sentence with its qualification', async () => {
     await openWallChart('Groups', { teamId: TEAM_IDS.brazil });
 
@@ -35,7 +58,7 @@ describe('Groups', () => {
   });
 
   it('shows the live score in the row of a team that is playing', async () => {
-    await openWallChart('Groups', { teamId: TEAM_IDS.brazil });
+    await openWallChart('Groups', { teamId: TEAM_IDS.spain });
 
     expect(getGroup('J').getByLabelText(/Argentina, Through, playing now/)).toHaveTextContent(
       /1 – 0 v JOR/,
@@ -55,6 +78,7 @@ describe('Groups', () => {
 
   it("opens a team's squad", async () => {
     await openWallChart('Groups', { teamId: TEAM_IDS.brazil });
+    await scrollGroupList(0);
 
     await pressElement(getGroup('H').getByLabelText(/^1st, Spain/));
 
@@ -64,10 +88,10 @@ describe('Groups', () => {
   it('holds back only the live group during the spoiler delay', async () => {
     const settings = { spoilerDelaySeconds: 30 } as const;
 
-    await openWallChart('Groups', { teamId: TEAM_IDS.brazil, settings });
+    await openWallChart('Groups', { teamId: TEAM_IDS.spain, settings });
 
     expect(getGroup('J').getByText(HELD_TITLE)).toBeOnTheScreen();
-    expect(getGroup('C').getByText('Brazil')).toBeOnTheScreen();
+    expect(getGroup('H').getByText('Spain')).toBeOnTheScreen();
   });
 });
 
