@@ -20,6 +20,7 @@ export type RootStackParamList = {
   SavedLineups: undefined;
   CardPreview:
     | { kind: 'LINEUP'; lineupId: string }
+    | { kind: 'JOURNEY'; teamId: number }
     | { kind: 'RESULT'; matchId: number }
     | { kind: 'PREDICTION'; matchId: number; teamId: number };
   Settings: undefined;

@@ -1,5 +1,6 @@
 import type { RootScreenProps, RootStackParamList } from '@/app/navigation/routes';
 import { CardUnavailable } from '@/components/cards/CardPlaceholder';
+import { JourneyPreview } from '@/components/cards/JourneyPreview';
 import { LineupPreview } from '@/components/cards/LineupPreview';
 import { PredictionPreview } from '@/components/cards/PredictionPreview';
 import { ResultPreview } from '@/components/cards/ResultPreview';
@@ -28,6 +29,10 @@ function RequestedCard({ request }: { request: RootStackParamList['CardPreview']
       const lineup = saved.find(({ id }) => id === request.lineupId);
       const team = findTeam(lineup?.teamId);
       return lineup && team ? <LineupPreview lineup={lineup} team={team} /> : <CardUnavailable />;
+    }
+    case 'JOURNEY': {
+      const team = findTeam(request.teamId);
+      return team ? <JourneyPreview team={team} /> : <CardUnavailable />;
     }
     case 'RESULT': {
       const match = findMatch(request.matchId);

@@ -11,6 +11,11 @@ import type { Team } from '@/lib/api/types';
 import { CARD_HEIGHT, CARD_MARGIN, CARD_UNIT, CARD_WIDTH } from './cardScale';
 import { CardText } from './CardText';
 
+/** In grid units, each with the gap beside it. */
+const HEADER_WIDTH = 330;
+const FLAG_WIDTH = 46;
+const FORMATION_WIDTH = 68;
+
 interface CardFrameProps {
   title: string;
   subtitle: string;
@@ -23,7 +28,8 @@ interface CardFrameProps {
 /** The opaque team-coloured ground of every card, with its heading and the Pennant mark. */
 export function CardFrame({ title, subtitle, team, formation, children }: CardFrameProps) {
   const { colors } = useTheme();
-  const textWidth = team ? 216 : 330;
+  const textWidth =
+    HEADER_WIDTH - (team ? FLAG_WIDTH : 0) - (formation === undefined ? 0 : FORMATION_WIDTH);
   return (
     <View style={[styles.card, { backgroundColor: colors.teamPrimary }]}>
       <TeamPattern />

@@ -6,23 +6,15 @@ import { Text } from '@/components/ui/Text';
 import { journeyStrings } from '@/constants/strings/journey';
 import { useTournament } from '@/contexts/TournamentContext';
 import { calculateRecord } from '@/lib/journey/calculateRecord';
-import { formatScore } from '@/lib/match/format';
-
-const strings = journeyStrings.record;
+import { listRecordFigures } from '@/lib/journey/format';
 
 export function RecordCard({ teamId }: { teamId: number }) {
-  const { W, D, L, goalsFor, goalsAgainst } = calculateRecord(useTournament().matches, teamId);
-  if (W + D + L === 0) return null;
+  const figures = listRecordFigures(calculateRecord(useTournament().matches, teamId));
+  if (figures.length === 0) return null;
 
-  const figures = [
-    { label: strings.W, value: W },
-    { label: strings.D, value: D },
-    { label: strings.L, value: L },
-    { label: strings.goals, value: formatScore(goalsFor, goalsAgainst) },
-  ];
   return (
     <>
-      <SectionHeader title={strings.title} style={styles.header} />
+      <SectionHeader title={journeyStrings.record.title} style={styles.header} />
       <Card
         accessible
         aria-label={figures.map(({ label, value }) => `${label} ${value}`).join(', ')}

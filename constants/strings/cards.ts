@@ -17,6 +17,7 @@ export const cardStrings = {
   shootoutTally: (score: string) => `Shoot-out: ${score}`,
   shootoutResult: (winnerName: string, score: string) =>
     `${addLeadingArticle(winnerName)} win ${score} on penalties`,
+  asItStands: (subtitle: string) => `${subtitle}, as it stands`,
   predictionTitle: (score: string) => `I got ${score}`,
   missed: (names: string) => `Missed: ${names}`,
 };

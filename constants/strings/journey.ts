@@ -31,6 +31,7 @@ export const journeyStrings = {
   },
   finalPositions: ['Champions', 'Runners-up', 'Third place', 'Fourth place'],
   knockedOutBanner: 'Knocked out — follow another team',
+  share: 'Share journey',
   waiting: 'Waiting on other groups',
   outOfTournament: 'Out of the tournament',
   defaultHeadline: 'The road to the final',

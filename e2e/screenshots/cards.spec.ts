@@ -72,6 +72,19 @@ const PREDICTIONS = [
   { name: 'none', shirtNumbers: [13, 5, 12, 15, 25, 14, 16, 17, 21, 20, 19] },
 ];
 
+/** Three to eight matches; white, yellow, navy and red nations; the longest name. */
+const JOURNEYS = [
+  { name: 'nothing-played', checkpoint: 'before-opening', teamId: TEAM_IDS.england },
+  { name: 'next-match', checkpoint: 'last-group-matchday', teamId: TEAM_IDS.brazil },
+  { name: 'opponent-unknown', checkpoint: 'last-group-matchday', teamId: TEAM_IDS.spain },
+  { name: 'live', checkpoint: 'last-group-matchday', teamId: TEAM_IDS.algeria },
+  { name: 'out-in-group', checkpoint: 'after-final', teamId: TEAM_IDS.scotland },
+  { name: 'long-name', checkpoint: 'after-final', teamId: TEAM_IDS.bosnia },
+  { name: 'penalties', checkpoint: 'after-final', teamId: TEAM_IDS.germany },
+  { name: 'third-place', checkpoint: 'after-final', teamId: TEAM_IDS.england },
+  { name: 'champions', checkpoint: 'after-final', teamId: TEAM_IDS.spain },
+] as const;
+
 async function saveCard(page: Page, name: string): Promise<void> {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   writeFileSync(path.join(OUTPUT_DIRECTORY, `${name}.png`), await shareCard(page));
@@ -147,3 +160,17 @@ test.describe('with two matches live', () => {
     await saveCard(page, 'result-live');
   });
 });
+
+for (const { name, checkpoint, teamId } of JOURNEYS) {
+  test.describe(`at ${checkpoint}`, () => {
+    test.use({ checkpoint });
+
+    test(`journey card: ${name}`, async ({ openApp, page, captureScreen }) => {
+      await openApp({ teamId });
+      await clickButton(page, /journey: /);
+      await clickButton(page, 'Share journey');
+      await captureScreen(`card-journey-${name}`);
+      await saveCard(page, `journey-${name}`);
+    });
+  });
+}

@@ -3,7 +3,9 @@ import { homeStrings } from '@/constants/strings/home';
 import { journeyStrings } from '@/constants/strings/journey';
 import { matchStrings } from '@/constants/strings/match';
 import type { Journey, Standing, Team } from '@/lib/api/types';
+import { formatScore } from '@/lib/match/format';
 
+import type { TeamRecord } from './calculateRecord';
 import type { ProjectedRoute } from './types';
 
 /** The Journey's title: "Three wins from the title". */
@@ -56,6 +58,19 @@ export function formatGroupSummary(group: string, standing: Standing | undefined
   if (!standing?.played) return groupName;
   const rank = journeyStrings.formatRank(standing.officialRank);
   return `${groupName} · ${rank} · ${journeyStrings.points(standing.points)}`;
+}
+
+/** Won, drawn, lost and goals. Empty until the team has a result. */
+export function listRecordFigures(record: TeamRecord): { label: string; value: string }[] {
+  const { W, D, L, goalsFor, goalsAgainst } = record;
+  if (W + D + L === 0) return [];
+  const labels = journeyStrings.record;
+  return [
+    { label: labels.W, value: String(W) },
+    { label: labels.D, value: String(D) },
+    { label: labels.L, value: String(L) },
+    { label: labels.goals, value: formatScore(goalsFor, goalsAgainst) },
+  ];
 }
 
 export function formatRouteNote(route: ProjectedRoute): string | undefined {
