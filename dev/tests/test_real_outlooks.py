@@ -36,9 +36,9 @@ CLAUSE_MARGINS = {
     r"we lose by (?P<goals>\d+) or more": lambda goals: (-inf, -goals),
     r"we win by (only|no more than) (?P<goals>\d+)( goal)?": lambda goals: (1, goals),
     r"we lose by (only|no more than) (?P<goals>\d+)( goal)?": lambda goals: (-goals, -1),
-    r"(?P<team>.+) don’t beat .+": lambda _: (-inf, 0),
-    r"(?P<team>.+) beat .+": lambda _: (1, inf),
-    r"(?P<team>.+) and .+(?<!don’t) draw": lambda _: (0, 0),
+    r"(the )?(?P<team>.+) don’t beat .+": lambda _: (-inf, 0),
+    r"(the )?(?P<team>.+) beat .+": lambda _: (1, inf),
+    r"(the )?(?P<team>.+)(?<!don’t) draw with .+": lambda _: (0, 0),
 }
 # The verdicts and the ranks that a statement allows, by its first words.
 CLAIMS = {

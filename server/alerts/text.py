@@ -2,6 +2,7 @@
 
 from alerts.drafts import AlertDraft, AlertType
 from tournament.models import EventType, Match, Stage, Team
+from tournament.rules.team_names import add_article
 
 KNOCKOUT_STAGE_NAMES: dict[str, str] = {
     Stage.R32: "Round of 32",
@@ -53,7 +54,7 @@ def _describe_goal(match: Match, draft: AlertDraft) -> str:
         parts.append(f"({GOAL_TYPE_NAMES[draft.goal_type]})")
     for team in (match.home_team, match.away_team):
         if team and team.id == draft.team_id:
-            parts.append(f"for {team.name}")
+            parts.append(f"for {add_article(team.name)}")
     return " ".join(parts)
 
 

@@ -35,6 +35,14 @@ def test_body_describes_the_goal(match, draft, expected_body):
     assert format_body(match, replace(draft, team_id=match.home_team_id)) == expected_body
 
 
+def test_body_adds_the_article_to_a_team_name(match):
+    match.home_team.name = "United States"
+
+    body = format_body(match, replace(GOAL, player_name="Pulisic", team_id=match.home_team_id))
+
+    assert body == "Pulisic 56' for the United States"
+
+
 @pytest.mark.parametrize(
     ("stage", "expected_body"),
     [(Stage.GROUP, "Group A · Test City"), (Stage.QF, "Quarter-final · Test City")],

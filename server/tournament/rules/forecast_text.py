@@ -7,6 +7,7 @@ from math import inf
 from tournament.rules.forecast import Condition, Forecast
 from tournament.rules.journey_types import Outcome, Verdict
 from tournament.rules.scores import Bounds
+from tournament.rules.team_names import add_article
 
 THROUGH_TEXTS = {
     frozenset({1}): "Through as group winners",
@@ -15,11 +16,11 @@ THROUGH_TEXTS = {
 }
 OTHER_MATCH_TEMPLATES = {
     frozenset({Outcome.WIN}): "{home} beat {away}",
-    frozenset({Outcome.DRAW}): "{home} and {away} draw",
+    frozenset({Outcome.DRAW}): "{home} draw with {away}",
     frozenset({Outcome.LOSS}): "{away} beat {home}",
     frozenset({Outcome.WIN, Outcome.DRAW}): "{away} don’t beat {home}",
     frozenset({Outcome.LOSS, Outcome.DRAW}): "{home} don’t beat {away}",
-    frozenset({Outcome.WIN, Outcome.LOSS}): "{home} and {away} don’t draw",
+    frozenset({Outcome.WIN, Outcome.LOSS}): "{home} don’t draw with {away}",
 }
 
 
@@ -29,7 +30,7 @@ def format_forecast(forecast: Forecast, team_names: Mapping[int, str]) -> str:
         if condition.other_outcomes:
             home, away = (team_names[team_id] for team_id in forecast.other_matches[0].team_ids)
             template = OTHER_MATCH_TEMPLATES[condition.other_outcomes]
-            clauses.append(template.format(home=home, away=away))
+            clauses.append(template.format(home=add_article(home), away=add_article(away)))
         if condition.margin:
             clauses.append(_format_margin(forecast.outcome, condition.margin))
         return f"if {', or if '.join(clauses)}"
@@ -88,7 +89,7 @@ def _list_deciding_factors(forecast: Forecast, team_names: Mapping[int, str]) ->
     if all(case.verdicts == {Verdict.DEPENDS} for case in cases):
         return []
     if len(forecast.other_matches) > 1:
-        return ["the group's other results"]
+        return ["the group’s other results"]
     verdict_sets: defaultdict[Outcome | None, set[frozenset[Verdict]]] = defaultdict(set)
     for case in cases:
         verdict_sets[case.other_outcome].add(case.verdicts)

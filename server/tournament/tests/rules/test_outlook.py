@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import pytest
 
 from tournament.rules.journey_types import Outcome, ThirdPlaceOutlook, Verdict
@@ -85,7 +87,7 @@ def get_scenario(team_id, outcome, results, other_results=()):
             D,
             DRAW,
             Verdict.DEPENDS,
-            "Through if B and C draw. Otherwise third: it then depends on other groups",
+            "Through if B draw with C. Otherwise third: it then depends on other groups",
         ),
     ],
 )
@@ -100,12 +102,12 @@ def test_scenario_states_what_the_outcome_means(
 @pytest.mark.parametrize(
     ("results", "team_id", "outcome", "expected_text"),
     [
-        (LEADER_AND_DRAWS, D, DRAW, "Through if B and C draw. Otherwise out"),
+        (LEADER_AND_DRAWS, D, DRAW, "Through if B draw with C. Otherwise out"),
         (
             "A 3-0 B, C 0-0 D, A 0-0 C, B 3-1 D",
             A,
             LOSS,
-            "Out if B and C don’t draw, or if we lose by 5 or more. Otherwise through",
+            "Out if B don’t draw with C, or if we lose by 5 or more. Otherwise through",
         ),
         (
             "A 3-0 B, C 0-0 D, A 2-1 C, B 3-0 D",
@@ -131,6 +133,24 @@ def test_scenario_omits_other_groups_when_third_place_cannot_qualify(
     assert get_scenario(team_id, outcome, results, other_results).text == expected_text
 
 
+@pytest.mark.parametrize(
+    ("outcome", "expected_text"),
+    [
+        (WIN, "Through, and top of the group if the Netherlands don’t beat the United States"),
+        (LOSS, "It depends on Netherlands v United States, goal margins and perhaps other groups"),
+    ],
+)
+def test_scenario_adds_the_article_except_in_a_fixture_name(outcome, expected_text):
+    group = build_group(TWO_LEADERS)
+    names = {B: "Netherlands", C: "United States"}
+    teams = tuple(replace(team, name=names.get(team.id, team.name)) for team in group.teams)
+    tournament = replace_first_group(build_tournament(), replace(group, teams=teams))
+
+    scenarios = build_outlook(calculate_progress(tournament), A).last_match.scenarios
+
+    assert {item.outcome: item.text for item in scenarios}[outcome] == expected_text
+
+
 def test_scenario_states_margin_that_overturns_a_goal_difference():
     scenario = get_scenario(B, WIN, "A 0-0 B, C 1-0 D, A 3-0 C, B 1-0 D, A 1-0 D")
 
@@ -140,7 +160,7 @@ def test_scenario_states_margin_that_overturns_a_goal_difference():
 def test_scenario_names_no_condition_while_two_other_matches_remain():
     scenario = get_scenario(A, LOSS, "A 1-0 B, C 0-0 D, A 0-0 C")
 
-    assert scenario.text == "It depends on the group's other results and perhaps other groups"
+    assert scenario.text == "It depends on the group’s other results and perhaps other groups"
 
 
 def test_outlook_is_unchanged_during_the_match():
