@@ -4,11 +4,14 @@ import runpy
 import secrets
 import subprocess
 import sys
+from unittest.mock import Mock
 
 import pytest
 from django.conf import settings
 from django.core.management import call_command
+from kombu.exceptions import OperationalError
 
+from alerts.tasks import send_alerts
 from config.celery import app as celery_app
 
 
@@ -63,6 +66,17 @@ def test_example_environment_lists_every_variable_that_settings_read():
     names = set(re.findall(r'(?:env\.\w+|os\.environ\.get)\(\s*"(\w+)"', source))
 
     assert names == set(read_example_environment())
+
+
+def test_task_publication_fails_without_a_retry_when_redis_is_down(unreachable_redis_url):
+    connection = celery_app.connection_for_write(unreachable_redis_url)
+    establish_connection = Mock(wraps=connection.transport.establish_connection)
+    connection.transport.establish_connection = establish_connection
+
+    with pytest.raises(OperationalError):
+        send_alerts.apply_async(connection=connection, retry=False)
+
+    assert establish_connection.call_count == 1
 
 
 def test_every_scheduled_task_exists():
