@@ -45,8 +45,7 @@ def fetch_feeds() -> FetchResult:
             FeedState.objects.filter(url=url).update(is_failing=True)
             result.failed_feed_count += 1
 
-    expired_items = NewsItem.objects.filter(published_at__lt=timezone.now() - RETENTION_PERIOD)
-    deleted_count, _ = expired_items.delete()
+    deleted_count = delete_expired_items()
     if result.stored_count or deleted_count or had_all_feeds_failed != have_all_feeds_failed():
         transaction.on_commit(publish_change)
     return result
@@ -60,11 +59,26 @@ def fetch_feed(outlet: str, url: str, classifier: StoryClassifier) -> int:
     if response is not None:
         entries = parse_feed(response)
         state.etag, state.last_modified = response.etag, response.last_modified
+        state.undated_item_ids = list_undated_ids(entries)
     state.is_failing = False
     # The validators commit with the items, or a 304 response could hide items never stored.
     with transaction.atomic():
         state.save()
         return store_entries(outlet, entries, classifier)
+
+
+def list_undated_ids(entries: list[FeedEntry]) -> list[str]:
+    now = timezone.now()
+    return [entry.id for entry in entries if entry.published_at is None or entry.published_at > now]
+
+
+def delete_expired_items() -> int:
+    """Keep an undated item while a feed lists it, or the next pass would store it as new."""
+    states = FeedState.objects.filter(url__in=settings.NEWS_FEEDS.values())
+    listed_ids = [item_id for state in states for item_id in state.undated_item_ids]
+    expired_items = NewsItem.objects.filter(published_at__lt=timezone.now() - RETENTION_PERIOD)
+    deleted_count, _ = expired_items.exclude(id__in=listed_ids).delete()
+    return deleted_count
 
 
 def store_entries(outlet: str, entries: list[FeedEntry], classifier: StoryClassifier) -> int:

@@ -27,3 +27,5 @@ class FeedState(models.Model):
     etag = models.TextField(default="")
     last_modified = models.TextField(default="")
     is_failing = models.BooleanField(default=False)
+    # The entries of the last readable response that have no date, or one in the future.
+    undated_item_ids = ArrayField(models.CharField(max_length=32), default=list)

@@ -10,7 +10,7 @@ from images.models import ImageKind
 from news import jobs
 from news.jobs import fetch_feeds
 from news.models import NewsItem
-from news.selectors import have_all_feeds_failed
+from news.selectors import have_all_feeds_failed, list_news_items
 from news.tests.feeds import FEED_URL, PUBLISHED_TEXT, build_rss, build_rss_item
 from tournament.tests.factories import TeamFactory
 
@@ -128,6 +128,38 @@ def test_item_is_kept_for_14_days(feed_route, time_machine, age, expected_count)
     assert len(fetch_items(feed_route, build_rss_item())) == expected_count
 
 
+@pytest.mark.parametrize("date", [None, "Sat, 20 Jun 2099 17:00:00 GMT"])
+def test_expired_item_without_a_usable_date_does_not_return(feed_route, time_machine, date):
+    fetch_items(feed_route, build_rss_item(date=date))
+    time_machine.shift(timedelta(days=15))
+
+    fetch_feeds()
+    fetch_feeds()
+
+    assert list_news_items(team_id=None) == []
+
+
+@pytest.mark.parametrize("status_code", [304, 503])
+def test_expired_undated_item_does_not_return_after_a_response_with_no_entries(
+    feed_route, time_machine, status_code
+):
+    fetch_items(feed_route, build_rss_item(date=None))
+    time_machine.shift(timedelta(days=15))
+    feed_route.respond(status_code)
+    fetch_feeds()
+
+    fetch_items(feed_route, build_rss_item(date=None))
+
+    assert list_news_items(team_id=None) == []
+
+
+def test_expired_undated_item_is_deleted_when_it_leaves_the_feed(feed_route, time_machine):
+    fetch_items(feed_route, build_rss_item(date=None))
+    time_machine.shift(timedelta(days=15))
+
+    assert fetch_items(feed_route) == []
+
+
 def test_item_stays_after_it_leaves_the_feed(feed_route):
     fetch_items(feed_route, build_rss_item())
 
@@ -205,6 +237,12 @@ def test_change_is_published_only_when_the_response_changes(feed_route, count_pu
     counts += [count_published_changes(), count_published_changes()]
 
     assert counts == [1, 0, 1, 0]
+
+
+def test_expired_entry_publishes_no_change(feed_route, count_published_changes):
+    feed_route.respond(text=build_rss(build_rss_item(date="Mon, 01 Jun 2026 17:00:00 GMT")))
+
+    assert count_published_changes() == 0
 
 
 def test_no_feed_is_fetched_before_the_teams_are_loaded(respx_mock, england_team):
