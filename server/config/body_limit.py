@@ -4,10 +4,6 @@ from http import HTTPStatus
 from live.asgi_types import Application, Message, Receive, Scope, Send
 
 
-class BodyTooLargeError(Exception):
-    pass
-
-
 class BodyLimitMiddleware:
     """Refuses a large request body early. Django spools all of it to disk before checking it."""
 
@@ -23,12 +19,12 @@ class BodyLimitMiddleware:
             message = await receive()
             byte_count += len(message.get("body", b""))
             if byte_count > self._max_byte_count:
-                raise BodyTooLargeError
+                # On a disconnect, Django closes its spool file and sends no response.
+                return {"type": "http.disconnect"}
             return message
 
-        try:
-            await self._application(scope, receive_within_limit, send)
-        except BodyTooLargeError:
+        await self._application(scope, receive_within_limit, send)
+        if byte_count > self._max_byte_count:
             await self._send_refusal(send)
 
     async def _send_refusal(self, send: Send) -> None:

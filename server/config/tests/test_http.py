@@ -1,3 +1,4 @@
+from io import BytesIO
 from unittest.mock import Mock
 
 import httpx
@@ -66,14 +67,16 @@ async def test_body_is_refused_above_the_limit(
     assert response.status_code == expected_status
 
 
-async def test_endless_body_is_refused_without_being_read(asgi_client):
+async def test_chunked_body_is_refused_at_the_first_byte_over_the_limit(asgi_client, settings):
+    body = BytesIO(b" " * 2 * settings.MAX_REQUEST_BODY_BYTES)
+
     async def generate_chunks():
-        while True:
-            yield b" " * 1024
+        while chunk := body.read(1):
+            yield chunk
 
     response = await asgi_client.post("/api/v1/devices", content=generate_chunks())
 
-    assert response.status_code == 413
+    assert (response.status_code, body.tell()) == (413, settings.MAX_REQUEST_BODY_BYTES + 1)
 
 
 @pytest.mark.django_db(transaction=True)
