@@ -72,6 +72,8 @@ class FaultStack:
         wait_until(lambda: is_serving(self.api_client, "/healthz"), "the API answers")
 
     def stop(self) -> None:
+        self.api_client.close()
+        self.stub_client.close()
         for service in (self.beat, self.worker, self.second_worker, self.api, self.stubs):
             service.kill()
         self.redis.kill()
