@@ -122,6 +122,18 @@ def test_patch_leaves_other_devices_unchanged(api_client, body, credentials):
     assert Device.objects.get(token="second-token").scope == "MY_TEAM"
 
 
+@pytest.mark.parametrize("caller_token", ["first-token", "second-token"])
+def test_credential_selects_its_own_device(api_client, body, caller_token):
+    credentials_by_token = {
+        token: api_client.post(DEVICES_URL, body | {"token": token}).json()
+        for token in ("first-token", "second-token")
+    }
+
+    patch_device(api_client, credentials_by_token[caller_token], {"scope": "ALL"})
+
+    assert Device.objects.get(scope="ALL").token == caller_token
+
+
 def test_patch_cannot_take_the_token_of_another_device(api_client, body, credentials):
     api_client.post(DEVICES_URL, body | {"token": "second-token"})
 
