@@ -20,14 +20,14 @@ class SocketClient:
         self.document: JsonObject | None = None
         self._url = url
         self._is_stopped = Event()
-        self._thread = Thread(target=self._stay_connected)
+        self._thread = Thread(target=self._receive_documents)
         self._thread.start()
 
     def stop(self) -> None:
         self._is_stopped.set()
         self._thread.join()
 
-    def _stay_connected(self) -> None:
+    def _receive_documents(self) -> None:
         while not self._is_stopped.wait(RETRY_INTERVAL_SECONDS):
             with suppress(OSError, WebSocketException), connect(self._url) as socket:
                 while not self._is_stopped.is_set():

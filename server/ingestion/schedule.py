@@ -21,7 +21,7 @@ def select_live_match_ids(now: datetime) -> set[int]:
     """Return the matches that are polled at the live rate."""
     matches = Match.objects.filter(
         Q(status__in=IN_PROGRESS_STATUSES)
-        | _start_before(now + PRE_MATCH_WINDOW)
+        | _build_kickoff_filter(now + PRE_MATCH_WINDOW)
         | Q(finished_at__gte=now - POST_MATCH_WINDOW)
         | Q(id__in=MatchTracker.objects.filter(has_running_timer=True).values("match_id"))
     )
@@ -48,7 +48,7 @@ def calculate_digest(record: MatchRecord) -> str:
 
 
 def _select_slow_match_ids(now: datetime) -> set[int]:
-    awaiting_lineups = Match.objects.filter(_start_before(now + LINEUP_WINDOW))
+    awaiting_lineups = Match.objects.filter(_build_kickoff_filter(now + LINEUP_WINDOW))
     unread = MatchTracker.objects.filter(detail_read_at=None)
     # A scorer or a card can be revised days later, with no change to the match's summary.
     longest_unchecked = MatchTracker.objects.filter(
@@ -61,5 +61,5 @@ def _select_slow_match_ids(now: datetime) -> set[int]:
     }
 
 
-def _start_before(deadline: datetime) -> Q:
+def _build_kickoff_filter(deadline: datetime) -> Q:
     return Q(status=MatchStatus.SCHEDULED, kickoff_utc__lte=deadline)

@@ -129,7 +129,7 @@ def test_goal_arrives_after_worker_is_killed_during_poll(stack, live_match):
     live_match.assert_recovery()
 
 
-def test_alert_arrives_after_worker_and_redis_die_during_send(stack, live_match):
+def test_alert_arrives_after_worker_and_redis_are_killed_during_send(stack, live_match):
     stack.send_control("fault", service="relay", fault="hang")
     live_match.score_goal()
     wait_until(stack.has_stalled_transaction, "the worker waits for the relay")

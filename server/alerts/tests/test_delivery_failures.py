@@ -55,11 +55,11 @@ def test_successful_reply_without_logs_is_not_repeated(match, relay_route, clock
 
 
 def test_pass_attempts_each_batch_once_while_relay_times_out(match, relay_route, clock):
-    def time_out(request):
+    def raise_timeout(request):
         clock.shift(15)
         raise httpx.ReadTimeout("timed out")
 
-    relay_route.side_effect = time_out
+    relay_route.side_effect = raise_timeout
     for index in range(1, 4):
         DeviceFactory(id=index * DEVICE_IDS_PER_BATCH)
     enqueue_alerts(match, [GOAL])

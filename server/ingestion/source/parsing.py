@@ -1,4 +1,4 @@
-"""Converts reply bodies to records. An invalid record is logged and costs only itself."""
+"""Converts reply bodies to records. An invalid record is logged and skipped."""
 
 import json
 import reprlib

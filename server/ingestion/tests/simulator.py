@@ -49,13 +49,13 @@ class MatchSimulator:
         defaults = {"status": "LIVE_1H", "elapsed": 25}
         record = replace(FIXTURE, home_goals=home_goals, away_goals=away_goals, **defaults | fields)
         self._report = record, Listing(events, frozenset(invalid_ids)) if has_timeline else None
-        self._reconcile(after_seconds)
+        self._reconcile_report(after_seconds)
 
     def repeat_poll(self, seconds):
         for _ in range(seconds):
-            self._reconcile(1)
+            self._reconcile_report(1)
 
-    def _reconcile(self, after_seconds):
+    def _reconcile_report(self, after_seconds):
         self.now += timedelta(seconds=after_seconds)
         self.result = reconcile_match(self.state, *self._report, self.now)
         stored_json = json.dumps(asdict(self.result.state.history))

@@ -118,7 +118,7 @@ def test_player_with_invalid_rating_is_skipped(rating):
 
 
 @given(st.sampled_from([*MATCH, "homeGoals", "elapsed", "winnerTeamId"]), json_values)
-def test_no_field_value_costs_another_match(field, value):
+def test_no_field_value_invalidates_another_match(field, value):
     listing = parse_matches(MATCH | {"id": 1000}, MATCH | {field: value})
 
     assert listing.records[0].id == 1000

@@ -123,7 +123,7 @@ def test_review_with_changed_id_sends_no_second_correction(simulator):
     [build_goal(player_name="Q"), build_goal(minute=5), build_goal(minute=26)],
     ids=["other player", "long before", "after"],
 )
-def test_unnamed_review_spares_unrelated_goal_that_flaps(simulator, other_goal):
+def test_unnamed_review_keeps_unrelated_goal_that_flaps(simulator, other_goal):
     simulator.poll((1, 0), other_goal)
 
     simulator.poll((0, 0), REVIEW)
@@ -131,7 +131,7 @@ def test_unnamed_review_spares_unrelated_goal_that_flaps(simulator, other_goal):
     assert (simulator.score, simulator.cancelled_ids) == ((1, 0), [])
 
 
-def test_old_review_spares_goal_that_flaps(simulator):
+def test_old_review_keeps_goal_that_flaps(simulator):
     simulator.poll((1, 0), GOAL, REVIEW)
 
     simulator.poll((0, 0), REVIEW, after_seconds=60)

@@ -86,7 +86,7 @@ def test_changed_summary_triggers_detail_request(source, start_polling, list_pat
     assert "/matches/1" in list_paths(after_seconds=60)
 
 
-def test_hold_matures_while_source_answers_not_modified(source, poll_match, run_poll, get_score):
+def test_hold_expires_while_source_answers_not_modified(source, poll_match, run_poll, get_score):
     poll_match((1, 0), GOAL)
     poll_match((0, 0))
     source.not_modified_count = 0
@@ -96,7 +96,7 @@ def test_hold_matures_while_source_answers_not_modified(source, poll_match, run_
     assert (source.not_modified_count, get_score()) == (2, (0, 0))
 
 
-def test_hold_matures_outside_live_window(poll_match, list_paths, get_score):
+def test_hold_expires_outside_live_window(poll_match, list_paths, get_score):
     poll_match((1, 0), GOAL, status="FT")
     poll_match((0, 0), status="FT", after_seconds=DAY_SECONDS)
 

@@ -123,7 +123,7 @@ def test_correction_has_collapse_id_of_its_goal(poll_match):
     [[GOAL, REVIEW], [GOAL, REVIEW | {"goalEventId": "e1"}], [REVIEW]],
     ids=["goal and review", "goal and review that names it", "review alone"],
 )
-def test_review_of_unannounced_goal_spares_earlier_goal(poll_match, get_detail, new_events):
+def test_review_of_unannounced_goal_keeps_earlier_goal(poll_match, get_detail, new_events):
     earlier_goal = build_event_json("e0", minute=18)
     poll_match((1, 0), earlier_goal)
 
@@ -163,7 +163,9 @@ def test_score_survives_empty_scheduled_and_html_replies(source, run_poll, get_d
 @pytest.mark.parametrize(
     ("field", "value"), [("status", "ABANDONED"), ("homeGoals", "two"), ("homeTeamId", 999)]
 )
-def test_one_invalid_record_of_104_costs_only_itself(full_source, run_poll, caplog, field, value):
+def test_one_invalid_record_of_104_is_the_only_one_skipped(
+    full_source, run_poll, caplog, field, value
+):
     for match in full_source.matches.values():
         match["kickoffUtc"] = "2026-08-01T12:00:00Z"
     full_source.matches[7][field] = value

@@ -42,10 +42,10 @@ def disable_expiry(monkeypatch):
 def enable_recheck(disable_expiry, monkeypatch):
     """Leave the periodic render as the only way for a change to reach a reader."""
 
-    async def never_report_a_change(on_change):
+    async def block_forever(on_change):
         await asyncio.Future()
 
-    monkeypatch.setattr("live.application.listen_for_changes", never_report_a_change)
+    monkeypatch.setattr("live.application.listen_for_changes", block_forever)
     monkeypatch.setattr(feed, "RECHECK_INTERVAL_SECONDS", 0.05)
 
 

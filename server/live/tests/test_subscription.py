@@ -25,7 +25,7 @@ class RedisProxy:
         return self._upstream._replace(netloc=netloc).geturl()
 
     async def start(self):
-        self._server = await asyncio.start_server(self._forward, "127.0.0.1", self._port)
+        self._server = await asyncio.start_server(self._forward_connection, "127.0.0.1", self._port)
         self._port = self._server.sockets[0].getsockname()[1]
 
     def stop(self):
@@ -33,7 +33,7 @@ class RedisProxy:
         for writer in self._writers:
             writer.close()
 
-    async def _forward(self, client_reader, client_writer):
+    async def _forward_connection(self, client_reader, client_writer):
         reader, writer = await asyncio.open_connection(
             self._upstream.hostname, self._upstream.port or 6379
         )
