@@ -1,6 +1,7 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
+import { MINUTE_MS } from '@/constants/durations';
 import { createBackendStub } from '@/dev/backendStub/BackendStub';
 import {
   advanceTime,
@@ -36,6 +37,15 @@ describe('polling', () => {
     backend.updateMatch(69, { elapsed: 30 });
     await advanceTime(20_000);
     expect(countRequests(backend, '/tournament')).toBe(1);
+  });
+
+  it('runs every 10 min while no match is live', async () => {
+    const backend = createBackendStub({ checkpoint: 'after-final' });
+    await renderApp({ teamId: TEAM_IDS.brazil, backend });
+
+    await advanceTime(11 * MINUTE_MS);
+
+    expect(countRequests(backend, '/live')).toBe(2);
   });
 
   it('stops, with the socket, in the background', async () => {

@@ -1,7 +1,5 @@
 import { DeviceAdsGateway } from '@/gateways/ads/DeviceAdsGateway';
 
-afterEach(() => jest.useRealTimers());
-
 describe('DeviceAdsGateway', () => {
   it.each([
     [20, null, 'Be the manager', 'LINEUP_BUILDER'],

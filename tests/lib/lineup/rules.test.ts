@@ -13,11 +13,11 @@ describe('findLineupProblem', () => {
     ['eleven players with one goalkeeper', createSelection().players, null],
     ['no player', EMPTY_SELECTION.players, 'Fill all 11 positions'],
     ['ten players', replaceSlot(10, null), 'Fill all 11 positions'],
-    ['an empty goal', replaceSlot(0, null), 'Fill all 11 positions'],
+    ['an empty goalkeeper slot', replaceSlot(0, null), 'Fill all 11 positions'],
     ['no goalkeeper', replaceSlot(0, createPlayer(20, 'DF')), 'Your XI needs a goalkeeper'],
     ['two goalkeepers', replaceSlot(1, createPlayer(20, 'GK')), 'Pick only one goalkeeper'],
     ['a duplicate', replaceSlot(1, createPlayer(3, 'DF')), 'A player can only be picked once'],
-  ])('judges %s', (_description, players, expected) => {
+  ])('returns the expected message for %s', (_description, players, expected) => {
     expect(findLineupProblem(players)).toBe(expected);
   });
 });

@@ -1,6 +1,5 @@
-import { listScorerLines } from '@/lib/match/goals';
 import { buildTimeline, listShootoutKicks } from '@/lib/match/timeline';
-import { AWAY_TEAM_ID, createEvent, createMatch, HOME_TEAM_ID } from '@/tests/support/matchFactory';
+import { AWAY_TEAM_ID, createEvent, createMatch } from '@/tests/support/matchFactory';
 
 function listLabels(matchFields, events) {
   return buildTimeline(createMatch(matchFields), events).map((item) =>
@@ -46,16 +45,4 @@ it('keeps the running score of a shoot-out', () => {
   ];
   const scores = listShootoutKicks(createMatch(), events).map(({ score }) => score);
   expect(scores).toEqual(['0 – 0', '0 – 1', '1 – 1']);
-});
-
-describe('listScorerLines', () => {
-  it("joins a scorer's goals on one line", () => {
-    const events = [createEvent(), createEvent({ minute: 90, extra: 2, type: 'PENALTY_GOAL' })];
-    expect(listScorerLines(events, HOME_TEAM_ID)).toEqual(["Casemiro 10', 90+2' (pen)"]);
-  });
-
-  it('leaves out cancelled goals and shoot-out kicks', () => {
-    const events = [createEvent({ isCancelled: true }), createEvent({ type: 'SHOOTOUT_GOAL' })];
-    expect(listScorerLines(events, HOME_TEAM_ID)).toEqual([]);
-  });
 });

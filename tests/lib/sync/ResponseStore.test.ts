@@ -140,6 +140,15 @@ describe('with a spoiler delay and a live match', () => {
     expect(store.getDisplayed(resource)?.value.match).toEqual(match);
   });
 
+  it("removes the live groups' tables and the projections from a first snapshot", async () => {
+    await store.receive(tournamentResource, loadRecording('last-group-matchday').tournament);
+
+    const { standings, projectedPairings } = store.getDisplayed(tournamentResource).value;
+
+    expect([...new Set(standings.map(({ group }) => group))].join('')).toBe('ABCDEFGHIKL');
+    expect(projectedPairings).toEqual([]);
+  });
+
   it('shows no first snapshot that has the result of the live match', async () => {
     await store.receive(tournamentResource, loadRecording('after-final').tournament);
     expect(store.getDisplayed(tournamentResource)).toBeUndefined();

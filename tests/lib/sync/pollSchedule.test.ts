@@ -6,12 +6,12 @@ const match = createMatch();
 const KICKOFF_MS = Date.parse(match.kickoffUtc);
 
 it.each([
-  ['10 min with nothing on', {}, 600_000],
+  ['10 min with no live match', {}, 600_000],
   ['15 s while a match is live', { hasLiveMatch: true }, 15_000],
   ['15 s after a failure', { hasLastPollFailed: true }, 15_000],
   ['until the next kick-off', { nowMs: KICKOFF_MS - 90_000 }, 90_000],
   ['15 s while a kick-off is overdue', { nowMs: KICKOFF_MS + HOUR_MS }, 15_000],
-  ['10 min once a missed kick-off is long past', { nowMs: KICKOFF_MS + 4 * HOUR_MS }, 600_000],
+  ['10 min when a kick-off is 4 h overdue', { nowMs: KICKOFF_MS + 4 * HOUR_MS }, 600_000],
 ])('waits %s', (_, overrides, expectedDelayMs) => {
   const conditions = {
     hasLiveMatch: false,

@@ -18,6 +18,36 @@ it('reconnects after the socket closes', () => {
   expect(sockets).toHaveLength(2);
 });
 
+describe('reconnect delay', () => {
+  // 1 selects the longest delay that the jitter allows.
+  beforeEach(() => jest.spyOn(Math, 'random').mockReturnValue(1));
+  afterEach(() => jest.mocked(Math.random).mockRestore());
+
+  function measureReconnectDelayMs(sockets) {
+    const closedAtMs = Date.now();
+    sockets.at(-1).onClose();
+    jest.advanceTimersToNextTimer();
+    return Date.now() - closedAtMs;
+  }
+
+  it('doubles with each failure, up to a minute', () => {
+    const { sockets } = createSubscription();
+
+    const delaysMs = Array.from({ length: 7 }, () => measureReconnectDelayMs(sockets));
+
+    expect(delaysMs).toEqual([2_000, 4_000, 8_000, 16_000, 32_000, 60_000, 60_000]);
+  });
+
+  it('returns to 2 s after a message', () => {
+    const { sockets } = createSubscription();
+    measureReconnectDelayMs(sockets);
+
+    sockets.at(-1).onMessage(JSON.stringify({ version: 1, sourceStaleSince: null, matches: [] }));
+
+    expect(measureReconnectDelayMs(sockets)).toBe(2_000);
+  });
+});
+
 it('does not reconnect after unsubscribing', () => {
   const { sockets, unsubscribe } = createSubscription();
   unsubscribe();
