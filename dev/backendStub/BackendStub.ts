@@ -1,4 +1,6 @@
-import type { Live, Match, MatchDetail, MatchEvent, MatchStatus, News } from '@/lib/api/types';
+import type { Live, Match, MatchDetail, MatchEvent, News } from '@/lib/api/types';
+import { isValidGoal } from '@/lib/match/goals';
+import { isInProgress } from '@/lib/match/status';
 
 import { type Checkpoint, DEFAULT_CHECKPOINT } from '../stack/checkpoints';
 import { DeviceRegistry } from './DeviceRegistry';
@@ -12,9 +14,6 @@ import {
 } from './http';
 import { loadRecording } from './loadRecording';
 import type { Recording } from './Recording';
-
-const INACTIVE_STATUSES: MatchStatus[] = ['SCHEDULED', 'FT', 'POSTPONED'];
-const GOAL_TYPES: MatchEvent['type'][] = ['GOAL', 'PENALTY_GOAL', 'OWN_GOAL'];
 
 /** The API as fixed JSON. It applies no tournament rule: tables and journeys stay as recorded. */
 export class BackendStub {
@@ -70,7 +69,7 @@ export class BackendStub {
     return {
       version,
       sourceStaleSince: this.sourceStaleSince,
-      matches: matches.filter((match) => !INACTIVE_STATUSES.includes(match.status)),
+      matches: matches.filter(isInProgress),
     };
   }
 
@@ -104,9 +103,7 @@ export class BackendStub {
 
   /** Cancels the latest valid goal of the match, and returns the review. */
   appendDisallowedGoal(matchId: number): MatchEvent {
-    const goal = this.getMatchDetail(matchId)
-      .events.filter((event) => GOAL_TYPES.includes(event.type) && !event.isCancelled)
-      .at(-1);
+    const goal = this.getMatchDetail(matchId).events.filter(isValidGoal).at(-1);
     if (!goal) {
       throw new Error(`Match ${matchId} has no goal to disallow`);
     }

@@ -23,7 +23,7 @@ export async function updateDevice(
   body: Registration,
 ): Promise<Credentials> {
   try {
-    return await sendAuthorized(api, credentials, (headers) =>
+    return await sendAuthorizedRequest(api, credentials, (headers) =>
       api.send((client, signal) => client.PATCH('/api/v1/devices/me', { body, headers, signal })),
     );
   } catch (error) {
@@ -43,18 +43,18 @@ export async function deleteDevice(
 
   if (credentials) {
     try {
-      await sendAuthorized(api, credentials, sendDelete);
+      await sendAuthorizedRequest(api, credentials, sendDelete);
       return;
     } catch (error) {
       if (!hasStatus(error, UNAUTHORIZED)) throw error;
     }
   }
   // The registration can outlive its credentials. Registering the token again yields new ones.
-  await sendAuthorized(api, await registerDevice(api, registration), sendDelete);
+  await sendAuthorizedRequest(api, await registerDevice(api, registration), sendDelete);
 }
 
 /** Refreshes an expired access token once, and resolves to the credentials that worked. */
-async function sendAuthorized(
+async function sendAuthorizedRequest(
   api: ApiClient,
   { access, refresh }: Credentials,
   sendRequest: (headers: HeadersInit) => Promise<unknown>,

@@ -14,8 +14,8 @@ export function findCheapestAssignment(costs: readonly (readonly number[])[]): A
   function assignFromRow(rowIndex: number, usedColumnMask: number): Assignment {
     const row = costs[rowIndex];
     if (!row) return { totalCost: 0, columnIndexes: [] };
-    const known = bestByUsedColumns.get(usedColumnMask);
-    if (known) return known;
+    const memoized = bestByUsedColumns.get(usedColumnMask);
+    if (memoized) return memoized;
 
     let best: Assignment = { totalCost: Infinity, columnIndexes: [] };
     row.forEach((cost, columnIndex) => {

@@ -1,7 +1,7 @@
 import { matchStrings } from '@/constants/strings/match';
 import type { Match } from '@/lib/api/types';
 
-const REGULAR_TIME_MINUTES = 90;
+import { REGULAR_TIME_MINUTES } from './status';
 
 /** "67'" or "45+2'". */
 export function formatMinute(minute: number, extra: number | null): string {

@@ -9,6 +9,8 @@ const IN_PROGRESS_STATUSES: readonly MatchStatus[] = [
   'SUSPENDED',
 ];
 
+export const REGULAR_TIME_MINUTES = 90;
+
 export type MatchSide = 'home' | 'away';
 
 export function isInProgress(match: Match): boolean {

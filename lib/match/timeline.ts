@@ -3,10 +3,9 @@ import type { Match, MatchEvent } from '@/lib/api/types';
 
 import { formatScore } from './format';
 import { isGoal, isValidGoal } from './goals';
-import { isFinished } from './status';
+import { isFinished, REGULAR_TIME_MINUTES } from './status';
 
 const HALF_TIME_MINUTE = 45;
-const FULL_TIME_MINUTE = 90;
 
 export type TimelineItem =
   | { kind: 'event'; key: string; event: MatchEvent }
@@ -32,7 +31,7 @@ export function buildTimeline(match: Match, allEvents: readonly MatchEvent[]): T
   const { markers } = matchCentreStrings;
   const events = allEvents.filter((event) => !isShootoutKick(event));
   const elapsed = match.elapsed ?? 0;
-  const hasExtraTime = elapsed > FULL_TIME_MINUTE && match.status !== 'LIVE_2H';
+  const hasExtraTime = elapsed > REGULAR_TIME_MINUTES && match.status !== 'LIVE_2H';
   const isPastFirstHalf =
     match.status === 'SUSPENDED' ? elapsed > HALF_TIME_MINUTE : match.status !== 'LIVE_1H';
   const items: TimelineItem[] = events.map((event) => ({ kind: 'event', key: event.id, event }));
@@ -44,7 +43,7 @@ export function buildTimeline(match: Match, allEvents: readonly MatchEvent[]): T
   }
 
   // The later marker goes in first, so that the earlier one's index stays valid.
-  if (hasExtraTime) insertBreakMarker(markers.END_OF_REGULAR_TIME, FULL_TIME_MINUTE);
+  if (hasExtraTime) insertBreakMarker(markers.END_OF_REGULAR_TIME, REGULAR_TIME_MINUTES);
   if (isPastFirstHalf) insertBreakMarker(markers.HALF_TIME, HALF_TIME_MINUTE);
   items.unshift({ kind: 'marker', key: markers.KICKOFF, label: markers.KICKOFF });
   if (isFinished(match) || match.status === 'PEN') {
