@@ -16,7 +16,7 @@ import type { Gateways } from '@/gateways/Gateways';
 import { createQueryClient } from '@/hooks/sync/createQueryClient';
 
 import { createServices } from './createServices';
-import { ErrorBoundary } from './ErrorBoundary';
+import { RootErrorBoundary } from './RootErrorBoundary';
 import { TournamentApp } from './TournamentApp';
 
 const FONTS = {
@@ -38,9 +38,9 @@ export function App(props: AppProps) {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <DeviceSettingsProvider>
-        <ErrorBoundary>
+        <RootErrorBoundary>
           <Startup {...props} />
-        </ErrorBoundary>
+        </RootErrorBoundary>
       </DeviceSettingsProvider>
     </SafeAreaProvider>
   );
