@@ -6,15 +6,15 @@ import { NewsScreen } from '@/app/screens/NewsScreen';
 import { SquadScreen } from '@/app/screens/SquadScreen';
 import { WallChartScreen } from '@/app/screens/WallChartScreen';
 
+import { PillTabBar } from './PillTabBar';
 import type { TabParamList } from './routes';
-import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   return (
     <Tabs.Navigator
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => <PillTabBar {...props} />}
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />

@@ -1,4 +1,4 @@
-import { MatchRow } from '@/components/match/MatchRow';
+import { MatchListItem } from '@/components/match/MatchListItem';
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
@@ -27,7 +27,7 @@ export function LatestResult({ teamId }: { teamId: number }) {
         }
       />
       <Card>
-        <MatchRow match={match} />
+        <MatchListItem match={match} />
       </Card>
     </>
   );

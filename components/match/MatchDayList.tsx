@@ -13,7 +13,7 @@ import type { Match } from '@/lib/api/types';
 import { findOpeningDay, groupMatchesByDay, type MatchDay } from '@/lib/match/schedule';
 import { involvesTeam } from '@/lib/match/status';
 
-import { MatchRow, useMatchRowLayout } from './MatchRow';
+import { MatchListItem, useMatchListItemLayout } from './MatchListItem';
 
 const HEADER_HEIGHT = 50;
 const DIVIDER_HEIGHT = 1;
@@ -50,7 +50,7 @@ interface MatchDayListProps {
 export function MatchDayList({ matches, highlightedTeamId, opensAtToday }: MatchDayListProps) {
   const formatter = useDateFormatter();
   const nowMs = useNow();
-  const rowHeight = useMatchRowLayout().height;
+  const rowHeight = useMatchListItemLayout().height;
   const days = useMemo(() => groupMatchesByDay(matches, formatter), [matches, formatter]);
   const items = useMemo(() => layOutItems(days, rowHeight), [days, rowHeight]);
   const openingDay = findOpeningDay(days, formatter.getDayIndex(nowMs));
@@ -60,7 +60,7 @@ export function MatchDayList({ matches, highlightedTeamId, opensAtToday }: Match
     const isHighlighted = highlightedTeamId !== undefined && involvesTeam(match, highlightedTeamId);
     return (
       <CardRow isFirst={match === day.matches[0]} isLast={match === day.matches.at(-1)}>
-        <MatchRow match={match} isHighlighted={isHighlighted} />
+        <MatchListItem match={match} isHighlighted={isHighlighted} />
       </CardRow>
     );
   }
@@ -87,13 +87,13 @@ export function MatchDayList({ matches, highlightedTeamId, opensAtToday }: Match
 function DayHeader({ firstMatch, nowMs }: { firstMatch: Match; nowMs: number }) {
   const formatter = useDateFormatter();
   const { kickoffUtc, stage } = firstMatch;
-  const titleParts = [
-    formatter.getRelativeDayName(kickoffUtc, nowMs),
-    formatter.formatDay(kickoffUtc),
-  ];
+  const { isStacked } = useMatchListItemLayout();
+  const relativeDay = formatter.getRelativeDayName(kickoffUtc, nowMs);
+  // A narrow header has room for one name of the day beside the stage.
+  const date = relativeDay && isStacked ? undefined : formatter.formatDay(kickoffUtc);
   return (
     <SectionHeader
-      title={titleParts.filter(Boolean).join(' · ')}
+      title={[relativeDay, date].filter(Boolean).join(' · ')}
       trailing={
         stage !== 'GROUP' && (
           <Text variant="captionStrong" color="teamAccent" maxFontSizeMultiplier={1.3}>

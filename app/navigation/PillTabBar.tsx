@@ -20,7 +20,7 @@ const TABS = [
   { name: 'News', icon: 'newspaper' },
 ] as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function PillTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
 
   function selectTab(name: string): void {

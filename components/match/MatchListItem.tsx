@@ -23,23 +23,26 @@ const MIN_INLINE_WIDTH = 360;
 const TEXT_ALIGNMENTS = { row: 'left', 'row-reverse': 'right', column: 'center' } as const;
 
 /** A fixed height lets a list open at any row without measuring the rows above it. */
-export function useMatchRowLayout(): { height: number; isStacked: boolean } {
+export function useMatchListItemLayout(): { height: number; isStacked: boolean } {
   const { width, fontScale } = useWindowDimensions();
   const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
   const isStacked = width / scale < MIN_INLINE_WIDTH;
   return { height: Math.round((isStacked ? BASE_HEIGHT + 12 : BASE_HEIGHT) * scale), isStacked };
 }
 
-interface MatchRowProps {
+interface MatchListItemProps {
   match: Match;
   isHighlighted?: boolean;
 }
 
 /** The row opens the Match centre, and a team's name opens its squad. */
-export const MatchRow = memo(function MatchRow({ match, isHighlighted }: MatchRowProps) {
+export const MatchListItem = memo(function MatchListItem({
+  match,
+  isHighlighted,
+}: MatchListItemProps) {
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const { height, isStacked } = useMatchRowLayout();
+  const { height, isStacked } = useMatchListItemLayout();
   const summary = useMatchSummary(match);
   const { home, away } = summary;
   const squadActions = [home.team, away.team].flatMap((team) =>
