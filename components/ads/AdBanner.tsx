@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BusyIndicator } from '@/components/ui/BusyIndicator';
 import { Text } from '@/components/ui/Text';
@@ -14,6 +14,8 @@ import { useFollowedTeam } from '@/hooks/useFollowState';
 import { useSettings } from '@/hooks/useSettings';
 
 const STRIP_HEIGHT = 56;
+/** Below this width per unit of font scale, the headline takes both lines. */
+const MIN_WIDTH_WITH_DETAIL = 375;
 const singleLine = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
 export function AdBanner() {
@@ -55,6 +57,8 @@ function BannerContent({ banner }: { banner: Banner }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const team = useFollowedTeam();
+  const { width, fontScale } = useWindowDimensions();
+  const hasDetail = width / fontScale >= MIN_WIDTH_WITH_DETAIL;
 
   function openDestination(): void {
     const screen = banner.destination === 'JOURNEY' ? 'Journey' : 'LineupBuilder';
@@ -75,12 +79,14 @@ function BannerContent({ banner }: { banner: Banner }) {
         </Text>
       </View>
       <View style={styles.texts}>
-        <Text variant="bodyStrong" {...singleLine}>
+        <Text variant="bodyStrong" numberOfLines={hasDetail ? 1 : 2} maxFontSizeMultiplier={1.1}>
           {banner.headline}
         </Text>
-        <Text variant="caption" color="textSecondary" {...singleLine}>
-          {banner.detail}
-        </Text>
+        {hasDetail && (
+          <Text variant="caption" color="textSecondary" {...singleLine}>
+            {banner.detail}
+          </Text>
+        )}
       </View>
     </Touchable>
   );

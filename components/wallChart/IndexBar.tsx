@@ -97,6 +97,6 @@ function OverflowHint({ icon, isVisible }: { icon: IconName; isVisible: boolean 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingVertical: 4 },
   hint: { width: SCREEN_MARGIN, alignItems: 'center' },
-  item: { height: MIN_TOUCH_SIZE, padding: 5 },
+  item: { height: MIN_TOUCH_SIZE, paddingVertical: 5, paddingHorizontal: 2 },
   pill: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: PILL_RADIUS },
 });

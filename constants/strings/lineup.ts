@@ -26,7 +26,7 @@ export const lineupStrings = {
   copyLastLineup: 'Last XI',
   describeCopyLastLineup: (opponentName: string) => `Use the last XI, against ${opponentName}`,
   undo: 'Undo',
-  emptyHint: 'Tap a position to pick a player',
+  emptyHint: 'Tap + to add a player',
   ready: 'Ready to share',
   filledCount: (count: number, total: number) => `${count} / ${total}`,
   save: 'Save',

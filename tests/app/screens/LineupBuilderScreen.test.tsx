@@ -102,7 +102,7 @@ describe('pitch', () => {
 
     await openBuilder();
 
-    expect(screen.getByText('Tap a position to pick a player')).toBeOnTheScreen();
+    expect(screen.getByText('Tap + to add a player')).toBeOnTheScreen();
     expect(queryButton(/^Use the last XI/)).toBeNull();
   });
 });
