@@ -1,7 +1,4 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CardPreviewScreen } from '@/app/screens/CardPreviewScreen';
 import { JourneyScreen } from '@/app/screens/JourneyScreen';
@@ -13,8 +10,8 @@ import { SavedLineupsScreen } from '@/app/screens/SavedLineupsScreen';
 import { SettingsScreen } from '@/app/screens/SettingsScreen';
 import { SwitchNationScreen } from '@/app/screens/SwitchNationScreen';
 import { TeamSquadScreen } from '@/app/screens/TeamSquadScreen';
-import { LiveBar } from '@/components/live/LiveBar';
 
+import { LiveBarLayout } from './LiveBarLayout';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -39,15 +36,3 @@ export function RootNavigator() {
     </Stack.Navigator>
   );
 }
-
-function LiveBarLayout({ children }: { children: ReactNode }) {
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <View style={[styles.layout, { paddingBottom: bottom }]}>
-      {children}
-      <LiveBar />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({ layout: { flex: 1 } });

@@ -4,6 +4,7 @@ import { JourneyPreview } from '@/components/cards/JourneyPreview';
 import { LineupPreview } from '@/components/cards/LineupPreview';
 import { PredictionPreview } from '@/components/cards/PredictionPreview';
 import { ResultPreview } from '@/components/cards/ResultPreview';
+import { BottomInset } from '@/components/ui/BottomInset';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { cardStrings } from '@/constants/strings/cards';
@@ -16,6 +17,7 @@ export function CardPreviewScreen({ route }: RootScreenProps<'CardPreview'>) {
     <Screen>
       <StackHeader title={cardStrings.previewTitle} />
       <RequestedCard request={route.params} />
+      <BottomInset />
     </Screen>
   );
 }

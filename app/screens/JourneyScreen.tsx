@@ -5,6 +5,7 @@ import type { RootScreenProps } from '@/app/navigation/routes';
 import { JourneyContent } from '@/components/journey/JourneyContent';
 import { JourneyHero } from '@/components/journey/JourneyHero';
 import { FreshnessNotice } from '@/components/live/FreshnessNotice';
+import { BottomInset } from '@/components/ui/BottomInset';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen } from '@/components/ui/Screen';
 import { SCREEN_MARGIN } from '@/constants/tokens';
@@ -53,6 +54,7 @@ function TeamJourney({ team }: { team: Team }) {
       >
         {journeyState.data && <FreshnessNotice resource={journeyState} />}
         <JourneyContent team={team} state={journeyState} />
+        <BottomInset />
       </ScrollView>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { LineupBuilder } from '@/components/lineup/LineupBuilder';
 import { PitchSkeleton } from '@/components/lineup/PitchSkeleton';
 import { SquadPlaceholder } from '@/components/squad/SquadPlaceholder';
 import { TeamScope } from '@/components/squad/TeamScope';
+import { BottomInset } from '@/components/ui/BottomInset';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { lineupStrings } from '@/constants/strings/lineup';
@@ -27,6 +28,7 @@ export function LineupBuilderScreen({ route }: RootScreenProps<'LineupBuilder'>)
               <SquadPlaceholder squadState={squadState} skeleton={<PitchSkeleton />} />
             </>
           )}
+          <BottomInset />
         </Screen>
       )}
     </TeamScope>

@@ -8,6 +8,7 @@ import { CompactScore } from '@/components/matchCentre/CompactScore';
 import { MatchTabs } from '@/components/matchCentre/MatchTabs';
 import { Scoreboard } from '@/components/matchCentre/Scoreboard';
 import { TeamGradient } from '@/components/matchCentre/TeamGradient';
+import { BottomInset } from '@/components/ui/BottomInset';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -76,6 +77,7 @@ function MatchCentre({ snapshotMatch }: { snapshotMatch: Match }) {
             <Button {...shareAction} variant={detailState.data ? 'primary' : 'secondary'} />
           )}
         </View>
+        <BottomInset />
       </ScrollView>
     </Screen>
   );

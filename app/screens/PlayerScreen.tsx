@@ -7,6 +7,7 @@ import { PlayerHero } from '@/components/squad/PlayerHero';
 import { PlayerTotals } from '@/components/squad/PlayerTotals';
 import { SquadPlaceholder } from '@/components/squad/SquadPlaceholder';
 import { TeamScope } from '@/components/squad/TeamScope';
+import { BottomInset } from '@/components/ui/BottomInset';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen } from '@/components/ui/Screen';
@@ -58,6 +59,7 @@ function PlayerProfile({ team, playerId }: { team: Team; playerId: number }) {
           <PlayerTotals player={player} />
           <PlayerGoals player={player} />
         </View>
+        <BottomInset />
       </ScrollView>
     </Screen>
   );

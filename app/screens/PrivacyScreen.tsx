@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { BottomInset } from '@/components/ui/BottomInset';
 import { CardRow } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -32,6 +33,7 @@ export function PrivacyScreen() {
             ))}
           </View>
         ))}
+        <BottomInset />
       </ScrollView>
     </Screen>
   );

@@ -6,6 +6,7 @@ import type { RootScreenProps } from '@/app/navigation/routes';
 import { DeleteLineupSheet } from '@/components/lineup/DeleteLineupSheet';
 import { SavedLineupCard } from '@/components/lineup/SavedLineupCard';
 import { Flag } from '@/components/team/Flag';
+import { BottomInset } from '@/components/ui/BottomInset';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -64,6 +65,7 @@ export function SavedLineupsScreen({ navigation }: RootScreenProps<'SavedLineups
             />
           </ThemeProvider>
         )}
+        ListFooterComponent={BottomInset}
         ListEmptyComponent={
           <EmptyState
             icon="shirt-outline"

@@ -8,6 +8,7 @@ import { EarlierJourneysSection } from '@/components/settings/EarlierJourneysSec
 import { SpoilerDelaySection } from '@/components/settings/SpoilerDelaySection';
 import { TeamSection } from '@/components/settings/TeamSection';
 import { ThemeSection } from '@/components/settings/ThemeSection';
+import { BottomInset } from '@/components/ui/BottomInset';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { commonStrings } from '@/constants/strings/common';
@@ -26,6 +27,7 @@ export function SettingsScreen() {
         <CalendarSection />
         <AdsAndPrivacySection />
         <AboutSection />
+        <BottomInset />
       </ScrollView>
     </Screen>
   );

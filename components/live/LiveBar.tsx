@@ -10,6 +10,7 @@ import { CARD_RADIUS } from '@/constants/tokens';
 import { useIsOffline } from '@/contexts/OfflineContext';
 import { ThemeProvider, useTheme } from '@/contexts/ThemeContext';
 import { useTournament } from '@/contexts/TournamentContext';
+import { useIsLiveBarVisible } from '@/hooks/useIsLiveBarVisible';
 import { useLiveMatches, useSpoilerDelay } from '@/hooks/useLive';
 import { useRecentGoal } from '@/hooks/useRecentGoal';
 
@@ -30,6 +31,7 @@ function useCycleCount(isCycling: boolean): number {
 /** It takes its own space in the layout, so it never covers content. It is dark in both themes. */
 export function LiveBar() {
   const isFocused = useIsFocused();
+  const isVisible = useIsLiveBarVisible();
   const isOffline = useIsOffline();
   const tournament = useTournament();
   const matches = useLiveMatches();
@@ -41,7 +43,7 @@ export function LiveBar() {
   const match = goalMatch ?? matches[cycleCount % matches.length];
   const isCelebrating = goalMatch !== undefined && !isOffline;
   const isDelayed = activeDelaySeconds > 0 && !isOffline;
-  if (!match && !isOffline && !isDelayed) return null;
+  if (!isVisible) return null;
 
   return (
     <ThemeProvider scheme="dark" team={tournament.findTeam(goal?.teamId)}>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { FreshnessNotice } from '@/components/live/FreshnessNotice';
+import { BottomInset } from '@/components/ui/BottomInset';
 import { CardRow } from '@/components/ui/Card';
 import { EmptyState, LoadErrorState } from '@/components/ui/EmptyState';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
@@ -28,6 +29,7 @@ export function SquadList({ teamId, header }: { teamId: number; header?: ReactNo
         <FreshnessNotice resource={squadState} />
         <SquadGroups {...squadState} />
       </View>
+      <BottomInset />
     </ScrollView>
   );
 }

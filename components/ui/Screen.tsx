@@ -16,7 +16,7 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** The root of every screen. The navigators own the bottom inset. */
+/** The root of every screen. On a stack screen, the content ends with `BottomInset`. */
 export function Screen({ heroColor, isHeroFixed, children }: ScreenProps) {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
