@@ -23,6 +23,9 @@ import { TableCells } from './TableCells';
 import { ZONE_COLORS } from './TableLegend';
 import { useTableMetrics } from './useTableMetrics';
 
+/** A row with a live score has one line for the name. A longer name gives way to the team's code. */
+const MAX_LIVE_NAME_LENGTHS = { regular: 13, compact: 11, narrow: 13 };
+
 interface StandingRowProps {
   row: Standing;
   rank: number;
@@ -54,6 +57,7 @@ export function StandingRow(props: StandingRowProps) {
   if (!team) return null;
 
   const isStacked = density === 'narrow';
+  const isAbbreviated = row.isLive && team.name.length > MAX_LIVE_NAME_LENGTHS[density];
   return (
     <Touchable
       aria-label={describeRow(props, team)}
@@ -92,7 +96,7 @@ export function StandingRow(props: StandingRowProps) {
             numberOfLines={isStacked || row.isLive ? 1 : 2}
             style={styles.name}
           >
-            {team.name}
+            {isAbbreviated ? team.code : team.name}
           </ChartText>
           {row.isLive && <LiveScore teamId={team.id} />}
         </View>

@@ -65,6 +65,16 @@ describe('Groups', () => {
     );
   });
 
+  it('shows the code of a playing team whose name needs two lines', async () => {
+    const backend = createBackendStub();
+    const row = backend.data.tournament.standings.find(({ teamId }) => teamId === TEAM_IDS.bosnia);
+    Object.assign(row!, { isLive: true });
+
+    await openWallChart('Groups', { teamId: TEAM_IDS.bosnia, backend });
+
+    expect(getGroup('B').getByText('BIH')).toBeOnTheScreen();
+  });
+
   it('says who is ahead on head-to-head', async () => {
     const backend = createBackendStub();
     const [first, second] = backend.data.tournament.standings.filter((row) => row.group === 'C');
