@@ -69,11 +69,11 @@ export function LiveBarMatch({ match: snapshotMatch, isCelebrating, trailing }: 
       <View style={styles.leading}>{renderStatus()}</View>
       <View style={styles.teams}>
         {renderCode(home)}
-        {hasFlags && <Flag team={home.team} size={20} />}
+        {hasFlags && <Flag team={home.team} size={20} hasRing={isCelebrating} />}
         <Text variant="score" color={color} maxFontSizeMultiplier={1.1}>
           {formatScore(match.homeGoals, match.awayGoals)}
         </Text>
-        {hasFlags && <Flag team={away.team} size={20} />}
+        {hasFlags && <Flag team={away.team} size={20} hasRing={isCelebrating} />}
         {renderCode(away)}
       </View>
       <View style={styles.trailing}>{trailing}</View>

@@ -3,7 +3,7 @@ export const matchCentreStrings = {
   shareResult: 'Share result',
   notFoundTitle: 'This match isn’t in the schedule',
   notStartedTitle: 'Not started yet',
-  notStartedMessage: 'Goals, cards and substitutions appear here from kick-off.',
+  notStartedMessage: 'Goals, cards and substitutions will appear here.',
   postponedTitle: 'This match is postponed',
   postponedMessage: 'Check back for the new kick-off time.',
   noStatsTitle: 'No stats yet',
