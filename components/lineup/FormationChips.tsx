@@ -39,6 +39,7 @@ export function FormationChips({ selectedFormation, onChange }: FormationChipsPr
           label={formation}
           isSelected={formation === selectedFormation}
           onPress={() => onChange(formation)}
+          style={styles.chip}
         />
       ))}
     </ScrollView>
@@ -47,5 +48,7 @@ export function FormationChips({ selectedFormation, onChange }: FormationChipsPr
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 10 },
+  chips: { flexGrow: 1, gap: 6, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 10 },
+  // All six fit on a large phone. On a smaller one, a partly visible chip shows that the row scrolls.
+  chip: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 9 },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_SIZE, PILL_RADIUS } from '@/constants/tokens';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -12,17 +12,22 @@ interface ChipProps {
   isSelected: boolean;
   onPress: () => void;
   leading?: ReactNode;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** One of a row of exclusive choices. */
-export function Chip({ label, isSelected, onPress, leading }: ChipProps) {
+export function Chip({ label, isSelected, onPress, leading, style }: ChipProps) {
   const { colors } = useTheme();
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, { backgroundColor: isSelected ? colors.teamControl : colors.surface }]}
+      style={[
+        styles.chip,
+        { backgroundColor: isSelected ? colors.teamControl : colors.surface },
+        style,
+      ]}
     >
       {leading}
       <Text
