@@ -17,7 +17,10 @@ import { hasStarted, isInProgress } from '@/lib/match/status';
 import { CardIcon } from './CardIcon';
 
 const BASE_HEIGHT = 68;
+const FLAG_SIZE = 26;
 const MAX_FONT_SCALE = 1.3;
+/** "New York/New Jersey" and the longest placeholders must fit the row's fixed height. */
+const MAX_CAPTION_FONT_SCALE = 1.1;
 /** Below this width per unit of font scale, a name no longer fits beside its flag. */
 const MIN_INLINE_WIDTH = 360;
 const TEXT_ALIGNMENTS = { row: 'left', 'row-reverse': 'right', column: 'center' } as const;
@@ -87,7 +90,7 @@ function RowScore({ match }: { match: Match }) {
         variant="micro"
         color={isLive ? 'statusLive' : 'textSecondary'}
         numberOfLines={2}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
         isCentered
       >
         {match.status === 'SCHEDULED' ? match.city : formatMatchStatus(match)}
@@ -96,53 +99,64 @@ function RowScore({ match }: { match: Match }) {
   );
 }
 
+type Direction = keyof typeof TEXT_ALIGNMENTS;
+
 interface RowSideProps {
   side: SideSummary;
-  direction: keyof typeof TEXT_ALIGNMENTS;
+  direction: Direction;
 }
 
-function RowSide({ side: { team, name, hasLost, redCardCount }, direction }: RowSideProps) {
+function RowSide({ side, direction }: RowSideProps) {
   const navigation = useNavigation();
-  const content = (
-    <>
-      <View>
-        <Flag team={team} size={26} />
-        <View style={styles.redCards}>
-          {Array.from({ length: redCardCount }, (_, cardIndex) => (
-            <CardIcon key={cardIndex} color="red" height={11} />
-          ))}
+  const { team, name, hasLost, redCardCount } = side;
+  if (!team) return <UndecidedSide name={name} direction={direction} />;
+
+  const isStacked = direction === 'column';
+  return (
+    <View style={[styles.side, { flexDirection: direction }]}>
+      <Touchable
+        role="link"
+        aria-label={matchStrings.openSquad(name)}
+        onPress={() => navigation.navigate('TeamSquad', { teamId: team.id })}
+        style={[styles.link, { flexDirection: direction, gap: isStacked ? 3 : 8 }]}
+      >
+        <View>
+          <Flag team={team} size={FLAG_SIZE} />
+          <View style={styles.redCards}>
+            {Array.from({ length: redCardCount }, (_, cardIndex) => (
+              <CardIcon key={cardIndex} color="red" height={11} />
+            ))}
+          </View>
         </View>
-      </View>
+        <Text
+          variant={isStacked ? 'captionStrong' : 'bodyStrong'}
+          color={hasLost ? 'textSecondary' : 'textPrimary'}
+          numberOfLines={isStacked ? 2 : 3}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={[styles.name, { textAlign: TEXT_ALIGNMENTS[direction] }]}
+        >
+          {name}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+/** When stacked, a placeholder such as "Belgium or Senegal" also takes the flag's space. */
+function UndecidedSide({ name, direction }: { name: string; direction: Direction }) {
+  const isStacked = direction === 'column';
+  return (
+    <View style={[styles.side, styles.undecidedSide, { flexDirection: direction }]}>
+      {!isStacked && <Flag team={undefined} size={FLAG_SIZE} />}
       <Text
-        variant={team && direction !== 'column' ? 'bodyStrong' : 'captionStrong'}
-        color={hasLost || !team ? 'textSecondary' : 'textPrimary'}
-        numberOfLines={direction === 'column' ? 2 : 3}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        variant="captionStrong"
+        color="textSecondary"
+        numberOfLines={isStacked ? 4 : 3}
+        maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
         style={[styles.name, { textAlign: TEXT_ALIGNMENTS[direction] }]}
       >
         {name}
       </Text>
-    </>
-  );
-  const contentStyle = [
-    styles.sideContent,
-    { flexDirection: direction, gap: direction === 'column' ? 3 : 8 },
-  ];
-
-  return (
-    <View style={[styles.side, { flexDirection: direction }]}>
-      {team ? (
-        <Touchable
-          role="link"
-          aria-label={matchStrings.openSquad(name)}
-          onPress={() => navigation.navigate('TeamSquad', { teamId: team.id })}
-          style={contentStyle}
-        >
-          {content}
-        </Touchable>
-      ) : (
-        <View style={contentStyle}>{content}</View>
-      )}
     </View>
   );
 }
@@ -153,7 +167,8 @@ const styles = StyleSheet.create({
   score: { width: 84, alignItems: 'center' },
   postponedTime: { textDecorationLine: 'line-through' },
   side: { flex: 1, alignItems: 'center' },
-  sideContent: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', flexShrink: 1, alignItems: 'center' },
+  undecidedSide: { gap: 8 },
+  link: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', flexShrink: 1, alignItems: 'center' },
   redCards: { position: 'absolute', top: -4, right: -3, flexDirection: 'row', gap: 1 },
   name: { flexShrink: 1 },
 });

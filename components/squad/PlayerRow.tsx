@@ -33,7 +33,7 @@ export function PlayerRow({ player, subtitle, onPress, badge, hasChevron = true 
       </Text>
       <View style={styles.texts}>
         <Text variant="bodyStrong">{player.name}</Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text variant="caption" color="textSecondary">
           {subtitle}
         </Text>
       </View>
