@@ -49,6 +49,6 @@ export function FormationChips({ selectedFormation, onChange }: FormationChipsPr
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
   chips: { flexGrow: 1, gap: 6, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 10 },
-  // All six fit on a large phone. On a smaller one, a partly visible chip shows that the row scrolls.
+  // Narrow enough for all six to fit a 430 pt screen without scrolling.
   chip: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 9 },
 });
