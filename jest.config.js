@@ -1,10 +1,6 @@
 // Expected dates and times in tests are in this zone.
 process.env.TZ = 'Europe/London';
 
-// With this flag, which workers inherit, `logHeapUsage` collects garbage after each file. A worker's
-// heap otherwise reaches 1 GB, and releasing that exceeds the 500 ms that Jest allows for its exit.
-process.env.NODE_OPTIONS = `--expose-gc ${process.env.NODE_OPTIONS ?? ''}`;
-
 const transformedPackages = [
   '(jest-)?react-native',
   '@react-native',
@@ -35,5 +31,4 @@ module.exports = {
   ],
   // With a cold cache, the first test of a file also transforms the modules that load lazily.
   testTimeout: 120_000,
-  logHeapUsage: true,
 };
